@@ -1,0 +1,26 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Screen tests mount the real routes, once under each phone's preset. */
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/(src|test)/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setupScreens.tsx'],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'unit',
+      testMatch: ['<rootDir>/(src|test)/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+      moduleNameMapper,
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};
