@@ -1,0 +1,19 @@
+import type { Position } from '@/src/audio/scheduler';
+import { findAdjacentSong, findSong, type SkipDirection, type Song } from '@/src/setlist/setlist';
+import type { Records } from '@/src/storage/records';
+
+import type { PlayerMode, PlayerState } from './stores';
+
+export function selectLoadedSong({ setlist, prefs }: Records): Song | null {
+  return findSong(setlist, prefs.loadedSlotNumber);
+}
+
+export function selectAdjacentSong(records: Records, direction: SkipDirection): Song | null {
+  const loadedSong = selectLoadedSong(records);
+  return loadedSong && findAdjacentSong(records.setlist, loadedSong.index, direction);
+}
+
+/** Returns the position being heard, or null unless `mode` is the one playing. */
+export function selectPosition(player: PlayerState, mode: PlayerMode): Position | null {
+  return player.mode === mode ? player.position : null;
+}
