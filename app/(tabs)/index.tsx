@@ -1,0 +1,1 @@
+export { SimpleScreen as default } from '@/src/screens/simple/SimpleScreen';
