@@ -6,7 +6,7 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/(src|test)/**/*.test.tsx'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setupScreens.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setupScreens.ts'],
     moduleNameMapper,
   };
 }

@@ -6,16 +6,12 @@ import { registerApp } from '@/src/registerApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createBrowserAudioOutput } from './browserAudioOutput';
+import { inertAudioSession } from './inertAudioSession';
 
 registerApp({
   clickEngine: new QueuedClickEngine(createBrowserAudioOutput(), SOUND_ASSETS),
-  // A browser tab has no audio focus, lock screen, native views or orientation lock.
-  audioSession: {
-    setListener() {},
-    async acquireFocus() {},
-    async showNowPlaying() {},
-    async releaseFocus() {},
-  },
+  audioSession: inertAudioSession,
+  // A browser tab has no native views to theme, and no orientation lock.
   display: { applyTheme() {}, unlockTabletRotation() {} },
   storage: AsyncStorage,
   getRandom: Math.random,
