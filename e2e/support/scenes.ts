@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Rhythm } from '@/src/rhythm/rhythm';
-import { createSetlist, createSong, SAMPLE_SETLIST } from '@/test/fixtures/songs';
+import { createSetlist, createSong, GIG_RECORDS, SAMPLE_SETLIST } from '@/test/fixtures/songs';
 import type { RecordOverrides } from '@/test/fixtures/storedRecords';
 
 import { openApp, openTab, pressButton } from './app';
@@ -25,12 +25,7 @@ const DENSEST_RHYTHM: Rhythm = {
 };
 const LONG_NAMES = ['W'.repeat(30), 'Été à Noël au bord de la mer 🥁'];
 
-const GIG: RecordOverrides = {
-  setlist: SAMPLE_SETLIST,
-  simple: { bpm: 95, signatureId: '6/8', subdivisionId: 'eighth' },
-  prefs: { loadedSlotNumber: 3 },
-};
-const EXTREME: RecordOverrides = {
+const EXTREME_RECORDS: RecordOverrides = {
   setlist: createSetlist(
     Array.from({ length: 10 }, () => LONG_NAMES)
       .flat()
@@ -49,19 +44,19 @@ const SLOT_MENU: Step[] = [SETLIST, { press: 'Options de l’emplacement 3' }];
 
 export const SCENES: Record<string, Scene> = {
   'simple-first-launch': {},
-  'simple-playing': { records: GIG, steps: [START, { waitForText: 'Mesure 1 · 0:02' }] },
+  'simple-playing': { records: GIG_RECORDS, steps: [START, { waitForText: 'Mesure 1 · 0:02' }] },
   'simple-tap': {
     records: {
       simple: { bpm: 168, signatureId: '7/8', subdivisionId: 'triplet', accentId: 'everyThree' },
     },
     steps: [START, { press: 'Tap tempo' }],
   },
-  'simple-extreme': { records: EXTREME, steps: [START, { waitForText: /^Mesure 1 / }] },
+  'simple-extreme': { records: EXTREME_RECORDS, steps: [START, { waitForText: /^Mesure 1 / }] },
   'simple-pending-change': {
     records: { simple: { bpm: 30 } },
     steps: [START, { waitForText: /^Mesure 1 / }, { press: 'Augmenter le tempo' }],
   },
-  'simple-mini-player': { records: GIG, steps: [TRAINING, START, { tab: 'Simple' }] },
+  'simple-mini-player': { records: GIG_RECORDS, steps: [TRAINING, START, { tab: 'Simple' }] },
   'simple-count-in': {
     records: { simple: { bpm: 60 }, prefs: { countInBars: 2 } },
     steps: [START, { waitForText: 'Décompte' }],
@@ -72,13 +67,16 @@ export const SCENES: Record<string, Scene> = {
   'sheet-training': { steps: [TRAINING, { press: /^Signature/ }] },
   'sheet-timer': { steps: [SETTINGS, { press: /^Minuteur/ }] },
   'sheet-latency': { steps: [SETTINGS, { press: /^Retard du casque/ }] },
-  'sheet-slot-menu': { records: GIG, steps: SLOT_MENU },
-  'dialog-name': { records: GIG, steps: [{ press: 'Mémoriser' }, { press: /^Emplacement 5,/ }] },
+  'sheet-slot-menu': { records: GIG_RECORDS, steps: SLOT_MENU },
+  'dialog-name': {
+    records: GIG_RECORDS,
+    steps: [{ press: 'Mémoriser' }, { press: /^Emplacement 5,/ }],
+  },
   'dialog-name-too-long': {
     steps: [SETLIST, { press: /^Emplacement 1,/ }, { type: 'W'.repeat(31) }],
   },
-  'dialog-overwrite': { records: EXTREME, steps: [...SLOT_MENU, { press: /^Remplacer/ }] },
-  'dialog-clear': { records: GIG, steps: [...SLOT_MENU, { press: 'Effacer' }] },
+  'dialog-overwrite': { records: EXTREME_RECORDS, steps: [...SLOT_MENU, { press: /^Remplacer/ }] },
+  'dialog-clear': { records: GIG_RECORDS, steps: [...SLOT_MENU, { press: 'Effacer' }] },
   'dialog-number': {
     steps: [TRAINING, { press: /^Tempo de départ/ }, { type: 'vite' }, { press: 'Valider' }],
   },
@@ -87,14 +85,17 @@ export const SCENES: Record<string, Scene> = {
   'notice-audio-failed': { steps: [{ rejectAudio: true }, START] },
   'notice-corrupt-records': { records: { simple: '{', setlist: SAMPLE_SETLIST.slice(1) } },
   'setlist-empty': { steps: [SETLIST] },
-  'setlist-playing': { records: GIG, steps: [START, SETLIST] },
-  'setlist-save-mode': { records: GIG, steps: [{ press: 'Mémoriser' }] },
-  'setlist-reorder': { records: GIG, steps: [SETLIST, { press: 'Organiser' }] },
-  'setlist-extreme': { records: EXTREME, steps: [SETLIST] },
+  'setlist-playing': { records: GIG_RECORDS, steps: [START, SETLIST] },
+  'setlist-save-mode': { records: GIG_RECORDS, steps: [{ press: 'Mémoriser' }] },
+  'setlist-reorder': { records: GIG_RECORDS, steps: [SETLIST, { press: 'Organiser' }] },
+  'setlist-extreme': { records: EXTREME_RECORDS, steps: [SETLIST] },
   'settings-idle': { steps: [SETTINGS] },
-  'settings-playing': { records: GIG, steps: [START, SETTINGS] },
-  'stage-playing': { records: GIG, steps: [STAGE, START, { waitForText: 'Mesure 1 · 0:02' }] },
-  'stage-extreme': { records: EXTREME, steps: [STAGE] },
+  'settings-playing': { records: GIG_RECORDS, steps: [START, SETTINGS] },
+  'stage-playing': {
+    records: GIG_RECORDS,
+    steps: [STAGE, START, { waitForText: 'Mesure 1 · 0:02' }],
+  },
+  'stage-extreme': { records: EXTREME_RECORDS, steps: [STAGE] },
   'training-ramp-ready': { steps: [TRAINING] },
   'training-ramp-running': {
     records: { training: { rampStartBpm: 160, rampEndBpm: 200, stepBpm: 10, barsPerStep: 2 } },

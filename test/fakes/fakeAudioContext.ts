@@ -23,6 +23,8 @@ class FakeQueueNode {
   readIndex = 0;
   startFrame = Infinity;
   isConnected = false;
+  /** `enqueueBuffer` throws once this id is exceeded. */
+  maxBufferId = Infinity;
   private nextBufferId = 0;
 
   constructor(private readonly context: FakeAudioContext) {}
@@ -39,6 +41,7 @@ class FakeQueueNode {
   }
 
   enqueueBuffer(buffer: FakeAudioBuffer) {
+    if (this.nextBufferId > this.maxBufferId) throw new Error('buffer allocation failed');
     const entry = { id: String(this.nextBufferId++), samples: buffer.samples.slice() };
     this.context.scheduleCommand(() => this.buffers.push(entry));
     return entry.id;
@@ -64,7 +67,6 @@ export class FakeAudioContext {
   readonly destination = {};
   state: 'suspended' | 'running' = 'suspended';
   rejectsResume = false;
-  rejectsDecode = false;
   decodeCount = 0;
   /** Nodes and buffers created so far. */
   createdObjectCount = 0;
@@ -94,7 +96,6 @@ export class FakeAudioContext {
 
   /** `asset` is a sound's name. Jest resolves every bundled asset to one number, read as wood. */
   async decodeAudioData(asset: unknown) {
-    if (this.rejectsDecode) throw new Error('Failed to decode audio data.');
     this.decodeCount += 1;
     this.createdObjectCount += 1;
     return new FakeAudioBuffer(
