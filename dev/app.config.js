@@ -5,5 +5,5 @@ module.exports = {
   slug: 'au-clic-preview',
   version,
   platforms: ['web'],
-  web: { output: 'single', lang: 'fr' },
+  web: { output: 'single', lang: 'fr', favicon: '../assets/icon/splash-light.png' },
 };

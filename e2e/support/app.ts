@@ -49,3 +49,16 @@ export function collectConsoleProblems(page: Page): string[] {
   });
   return problems;
 }
+
+/** Drags clockwise from the top of the ring, at `radiusRatio` of its radius, in steps of 3°. */
+export async function dragRing(page: Page, degrees: number, radiusRatio = 0.9): Promise<void> {
+  const { centerX, centerY, width } = await getBounds(getRing(page));
+  const radius = (radiusRatio * width) / 2;
+  await page.mouse.move(centerX, centerY - radius);
+  await page.mouse.down();
+  for (let angleDegrees = 3; angleDegrees <= degrees; angleDegrees += 3) {
+    const angle = (angleDegrees * Math.PI) / 180;
+    await page.mouse.move(centerX + radius * Math.sin(angle), centerY - radius * Math.cos(angle));
+  }
+  await page.mouse.up();
+}

@@ -25,7 +25,7 @@ const DENSEST_RHYTHM: Rhythm = {
 };
 const LONG_NAMES = ['W'.repeat(30), 'Été à Noël au bord de la mer 🥁'];
 
-const EXTREME_RECORDS: RecordOverrides = {
+export const EXTREME_RECORDS: RecordOverrides = {
   setlist: createSetlist(
     Array.from({ length: 10 }, () => LONG_NAMES)
       .flat()

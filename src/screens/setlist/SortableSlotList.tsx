@@ -48,6 +48,7 @@ function SortableRow({ slot, onMove }: RowProps): ReactElement {
   return (
     <View
       accessible
+      tabIndex={0}
       role="group"
       aria-label={formatSlotLabel(slot, isLoaded)}
       style={[styles.row, { backgroundColor: colors.surface }]}
