@@ -3,10 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDeviceServices } from '@/src/platform/deviceServices';
 import { createAppModel } from '@/src/state/appModel';
 
-import { resetSystem, system } from '../fakes/fakeAudioApi';
-import { createStorageEntries, type RecordOverrides } from '../fixtures/storedRecords';
 import { flushPromises } from './flushPromises';
 import { createOnsetDetector } from './onsetDetector';
+import { resetSystem, system } from '../fakes/fakeAudioApi';
+import { createStorageEntries, type RecordOverrides } from '../fixtures/storedRecords';
 
 jest.mock('react-native-audio-api', () => jest.requireActual('../fakes/fakeAudioApi'));
 jest.mock('@/modules/audio-broadcasts', () => ({

@@ -5,11 +5,11 @@ import { inertAudioSession } from '@/dev/inertAudioSession';
 import { createAppModel } from '@/src/state/appModel';
 import { AppModelContext } from '@/src/state/hooks';
 
+import { flushPromises } from './flushPromises';
+import { advanceTimers } from './ui';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { RecordingClickEngine } from '../fakes/recordingClickEngine';
 import type { RecordOverrides } from '../fixtures/storedRecords';
-import { flushPromises } from './flushPromises';
-import { advanceTimers } from './ui';
 
 const ANIMATION_FRAME_MS = 17;
 

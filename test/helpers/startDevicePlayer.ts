@@ -7,8 +7,8 @@ import { QueuedClickEngine } from '@/src/audio/queuedClickEngine';
 import { SOUND_VARIANTS, type SoundVariant } from '@/src/audio/sounds';
 import { createDeviceAudioOutput } from '@/src/platform/deviceAudioOutput';
 
-import { FakeAudioContext } from '../fakes/fakeAudioContext';
 import { flushPromises } from './flushPromises';
+import { FakeAudioContext } from '../fakes/fakeAudioContext';
 
 const ASSETS = Object.fromEntries(SOUND_VARIANTS.map((name) => [name, name])) as Record<
   SoundVariant,

@@ -8,8 +8,8 @@ import {
 } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { SHEET_DISMISS_MS } from '../fakes/FakeBottomSheet';
 import { flushPromises } from './flushPromises';
+import { SHEET_DISMISS_MS } from '../fakes/FakeBottomSheet';
 
 type Name = string | RegExp;
 
