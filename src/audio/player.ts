@@ -68,8 +68,9 @@ export class Player {
     });
   }
 
-  getPosition(): Position | null {
-    return this.run?.scheduler.getPositionAt(this.getHeardTime()) ?? null;
+  /** Returns what will be heard `leadSeconds` from now. */
+  getPosition(leadSeconds: number = 0): Position | null {
+    return this.run?.scheduler.getPositionAt(this.getHeardTime() + leadSeconds) ?? null;
   }
 
   private getHeardTime(): number {

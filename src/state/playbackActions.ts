@@ -14,6 +14,9 @@ import { PlaybackRun } from './playbackRun';
 import { createSampleProgram } from './programs';
 import { IDLE_PLAYER_STATE, type PlayerMode, type Stores } from './stores';
 
+/** Offsets the mean wait for an animation frame, half of 16.7 ms, and the render that follows. */
+const DISPLAY_LEAD_SECONDS = 0.012;
+
 export type PlaybackActions = {
   /** Replaces whatever is playing. */
   startPlayback: (mode: PlayerMode) => void;
@@ -115,7 +118,7 @@ export function createPlaybackActions(
     },
 
     syncPosition() {
-      const position = run && player.getPosition();
+      const position = run && player.getPosition(DISPLAY_LEAD_SECONDS);
       if (position && !shallow(position, playerStore.getState().position)) {
         playerStore.setState({ position });
       }
