@@ -1,17 +1,32 @@
 import { system } from '@/test/fakes/fakeAudioApi';
 import { IDLE_DEVICE, launchOnDevice, startOnDevice } from '@/test/helpers/launchOnDevice';
 
-async function runMicrotasks(count) {
-  for (let index = 0; index < count; index++) await Promise.resolve();
+async function runMicrotasks(count, afterEachTask = () => {}) {
+  for (let index = 0; index < count; index++) {
+    await Promise.resolve();
+    afterEachTask();
+  }
 }
 
 it('decodes each of the six sounds once', async () => {
-  const { actions, context, playFor } = await startOnDevice('simple');
+  const { actions, playFor } = await startOnDevice('simple');
 
   actions.startPlayback('training');
   await playFor(1);
 
-  expect(context.decodeCount).toBe(6);
+  expect(system.context.decodeCount).toBe(6);
+});
+
+it('replaces a context whose stream was invalidated while idle', async () => {
+  const { actions, playFor, getClickTimes } = await launchOnDevice();
+  const firstContext = system.context;
+  firstContext.isStreamValid = false;
+
+  actions.startPlayback('simple');
+  await playFor(4);
+
+  expect(firstContext.state).toBe('closed');
+  expect(getClickTimes()).toEqual([0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5]);
 });
 
 describe('with JS timers frozen', () => {
@@ -71,6 +86,7 @@ it.each([0, 2, 4, 6, 8, 12, 16, 24, 32])(
     actions.startPlayback('simple');
     await runMicrotasks(count);
     actions.stopPlayback();
+    await runMicrotasks(100, () => system.context.render(0.2));
     await playFor(2);
 
     expect(getClickTimes()).toEqual([]);
@@ -110,7 +126,7 @@ describe('after 200 rapid presses', () => {
 
 describe.each([
   ['a rejected activation', () => jest.replaceProperty(system, 'rejectsActivation', true)],
-  ['a rejected resume', () => jest.replaceProperty(system.context, 'rejectsResume', true)],
+  ['a rejected resume', () => jest.replaceProperty(system, 'rejectsResume', true)],
   [
     'an exception in a refill',
     () => jest.replaceProperty(system.context.queue, 'maxBufferId', 100),

@@ -10,12 +10,15 @@ import { createDeviceAudioOutput } from './deviceAudioOutput';
 import { createDeviceAudioSession } from './deviceAudioSession';
 import { deviceDisplay } from './deviceDisplay';
 
-export function createDeviceServices(): AppServices {
+function createAudioContext(): AudioContext {
   // The default is the rate of the route at launch, which is 16 kHz or less during a call. A new
   // context is suspended, so creating it does not interrupt other apps.
-  const context = new AudioContext({ sampleRate: SOUND_SAMPLE_RATE });
+  return new AudioContext({ sampleRate: SOUND_SAMPLE_RATE });
+}
+
+export function createDeviceServices(): AppServices {
   return {
-    clickEngine: new QueuedClickEngine(createDeviceAudioOutput(context), SOUND_ASSETS),
+    clickEngine: new QueuedClickEngine(createDeviceAudioOutput(createAudioContext), SOUND_ASSETS),
     audioSession: createDeviceAudioSession(),
     storage: AsyncStorage,
     display: deviceDisplay,

@@ -7,6 +7,7 @@ import { EventEmitter } from 'node:events';
 import { Platform } from 'react-native';
 
 import { FakeAudioContext } from './fakeAudioContext';
+import { createOnsetDetector } from '../helpers/onsetDetector';
 
 const IS_ANDROID = Platform.OS === 'android';
 const IOS_DEFAULT_CONTROLS = [
@@ -26,6 +27,8 @@ function createSystemState() {
     sessionOptions: null as object | null,
     isSessionActive: false,
     rejectsActivation: false,
+    rejectsResume: false,
+    clickFrames: [] as number[],
     focusType: null as string | null,
     notification: null as object | null,
     notificationPostCount: 0,
@@ -56,9 +59,19 @@ function addListener(name: string, listener: () => void) {
 }
 
 export class AudioContext extends FakeAudioContext {
+  /** Android invalidates a stream permanently. */
+  isStreamValid = true;
+
   constructor(options: { sampleRate: number }) {
     super(options);
+    this.onRender = createOnsetDetector(({ frame }) => system.clickFrames.push(frame));
     system.context = this;
+  }
+
+  async resume() {
+    if (system.rejectsResume || !this.isStreamValid)
+      throw new Error('Failed to resume audio context.');
+    this.state = 'running';
   }
 }
 

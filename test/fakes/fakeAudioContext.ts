@@ -65,8 +65,7 @@ class FakeQueueNode {
 export class FakeAudioContext {
   readonly sampleRate: number;
   readonly destination = {};
-  state: 'suspended' | 'running' = 'suspended';
-  rejectsResume = false;
+  state: 'suspended' | 'running' | 'closed' = 'suspended';
   decodeCount = 0;
   /** Nodes and buffers created so far. */
   createdObjectCount = 0;
@@ -104,13 +103,16 @@ export class FakeAudioContext {
   }
 
   async resume() {
-    if (this.rejectsResume) throw new Error('Failed to resume audio context.');
     this.state = 'running';
   }
 
   async suspend() {
     this.runPendingCommands();
     this.state = 'suspended';
+  }
+
+  async close() {
+    this.state = 'closed';
   }
 
   scheduleCommand(command: () => void) {

@@ -4,7 +4,6 @@ import { createDeviceServices } from '@/src/platform/deviceServices';
 import { createAppModel } from '@/src/state/appModel';
 
 import { flushPromises } from './flushPromises';
-import { createOnsetDetector } from './onsetDetector';
 import { resetSystem, system } from '../fakes/fakeAudioApi';
 import { createStorageEntries, type RecordOverrides } from '../fixtures/storedRecords';
 
@@ -39,25 +38,23 @@ export async function launchOnDevice(records: RecordOverrides = {}) {
   const { actions, playerStore, uiStore } = createAppModel(createDeviceServices());
   await flushPromises();
 
-  const { context } = system;
-  const clickFrames = [];
-  context.onRender = createOnsetDetector(({ frame }) => clickFrames.push(frame));
+  const { clickFrames } = system;
 
   return {
     actions,
-    context,
     /** Lets pending promises settle before and after rendering `seconds` of audio. */
     async playFor(seconds: number) {
       await flushPromises();
-      context.render(seconds);
+      system.context.render(seconds);
       await flushPromises();
     },
     /** Returns the rendered onsets, in seconds since the first one. */
-    getClickTimes: () => clickFrames.map((frame) => (frame - clickFrames[0]) / context.sampleRate),
+    getClickTimes: () =>
+      clickFrames.map((frame) => (frame - clickFrames[0]) / system.context.sampleRate),
     getNotices: () => uiStore.getState().notices.map(({ message }) => message),
     getDeviceState: () => ({
       status: playerStore.getState().status,
-      contextState: context.state,
+      contextState: system.context.state,
       isSessionActive: system.isSessionActive,
       focusType: system.focusType,
       notification: system.notification,

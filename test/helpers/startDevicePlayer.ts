@@ -21,7 +21,7 @@ const ASSETS = Object.fromEntries(SOUND_VARIANTS.map((name) => [name, name])) as
  */
 export async function startDevicePlayer(program: Program, sampleRate = 48_000) {
   const context = new FakeAudioContext({ sampleRate });
-  const output = createDeviceAudioOutput(context as unknown as AudioContext);
+  const output = createDeviceAudioOutput(() => context as unknown as AudioContext);
   const player = new Player(new QueuedClickEngine(output, ASSETS), inertAudioSession, () => 0);
   player.startRun(program, { focus: 'exclusive', onFailure() {} });
   await flushPromises();
