@@ -40,6 +40,7 @@ test('a long press on the centre of the ring lets a tempo be typed', async ({ pa
   await openApp(page);
 
   await getRing(page).click({ delay: 900 });
+  await expect(page.getByRole('textbox')).toBeFocused();
   await page.keyboard.type('92,5');
   await page.keyboard.press('Enter');
 

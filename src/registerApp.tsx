@@ -12,7 +12,6 @@ const routes = require.context('../app');
 /** Starts the app on `services`. Each entry point calls it once. */
 export function registerApp(services: AppServices): void {
   void preventAutoHideAsync();
-  // Outside React, so that playback and its state outlive an Android activity.
   const model = createAppModel(services);
 
   registerRootComponent(function App(): ReactElement {

@@ -15,4 +15,7 @@ jest.mock('react-native-reanimated/mock', () => ({
 jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual('./fakes/FakeBottomSheet'));
 jest.mock('react-native-sortables', () => jest.requireActual('./fakes/FakeSortable').FakeSortable);
 
+// jest-expo's native module mock lacks the Android haptics function.
+jest.mock('expo-haptics');
+
 beforeEach(() => jest.clearAllMocks());

@@ -34,6 +34,9 @@ export const EXTREME_RECORDS: RecordOverrides = {
   simple: { ...DENSEST_RHYTHM, bpm: 379 },
   prefs: { loadedSlotNumber: 1, timerMinutes: 60 },
 };
+export const LONGEST_RAMP_RECORDS: RecordOverrides = {
+  training: { exercise: 'decel', rampStartBpm: 380, rampEndBpm: 30, stepBpm: 1, barsPerStep: 16 },
+};
 
 const TRAINING: Step = { tab: 'Entraînement' };
 const SETLIST: Step = { tab: 'Setlist' };
@@ -110,15 +113,7 @@ export const SCENES: Record<string, Scene> = {
     steps: [TRAINING],
   },
   'training-ramp-extreme': {
-    records: {
-      training: {
-        exercise: 'decel',
-        rampStartBpm: 380,
-        rampEndBpm: 30,
-        stepBpm: 1,
-        barsPerStep: 16,
-      },
-    },
+    records: LONGEST_RAMP_RECORDS,
     steps: [TRAINING, START, { waitForText: 'Palier 1 sur 351' }],
   },
   'training-ghost-ready': { records: { training: { exercise: 'ghost' } }, steps: [TRAINING] },

@@ -5,6 +5,8 @@ import type { ColorToken } from '@/src/theme/colors';
 import { getFontStyle, textVariants, type FontWeight, type TextVariant } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
+const LIMITED_FONT_SCALE = 1.2;
+
 type Props = TextProps & {
   variant?: TextVariant;
   color?: ColorToken;
@@ -15,6 +17,8 @@ type Props = TextProps & {
   isCentered?: boolean;
   /** Gives all digits one width, for a number that changes. */
   isTabular?: boolean;
+  /** Limits the system's text scale, for text inside a control whose width is fixed. */
+  isScaleLimited?: boolean;
 };
 
 export function AppText({
@@ -24,13 +28,16 @@ export function AppText({
   weight = textVariants[variant].weight,
   isCentered,
   isTabular,
+  isScaleLimited,
   style,
   ...textProps
 }: Props): ReactElement {
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={textVariants[variant].maxFontScale}
+      maxFontSizeMultiplier={
+        isScaleLimited ? LIMITED_FONT_SCALE : textVariants[variant].maxFontScale
+      }
       style={[
         styles.text,
         getFontStyle(size, weight),

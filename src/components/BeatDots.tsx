@@ -1,15 +1,15 @@
-import { Fragment, memo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 
 import type { ColorToken } from '@/src/theme/colors';
-import { FADE_DURATION_MS, radius } from '@/src/theme/tokens';
+import { FADE_DURATION_MS, radius, spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
 // Fractions of the row's height.
 const ACCENTED_DIAMETER = 0.68;
 const NORMAL_DIAMETER = 0.42;
-const GAP_WIDTH = 0.6;
+const MAX_GAP_WIDTH = 0.6;
 
 /** Steep at first, so that two dots never look lit at once, even at 380 BPM. */
 const DECAY_CONTROL_POINTS = [0, 0.8, 0.2, 1] as const;
@@ -56,7 +56,7 @@ type Props = {
   isHollow: boolean;
 };
 
-/** One dot per beat. In a narrow row, the gaps shrink faster than the dots. */
+/** One dot per beat. In a narrow row, the gaps shrink first, then the dots. */
 export function BeatDots({
   accentPattern,
   litIndex,
@@ -64,18 +64,20 @@ export function BeatDots({
   color,
   isHollow,
 }: Props): ReactElement {
+  const diameters = accentPattern.map((isAccented) =>
+    Math.round(height * (isAccented ? ACCENTED_DIAMETER : NORMAL_DIAMETER)),
+  );
+  const maxWidth = diameters.reduce((total, diameter) => total + height * MAX_GAP_WIDTH + diameter);
   return (
-    <View aria-hidden testID="beat-indicator" style={[styles.row, { height }]}>
-      {accentPattern.map((isAccented, index) => (
-        <Fragment key={index}>
-          {index > 0 && <View style={[styles.gap, { width: height * GAP_WIDTH }]} />}
-          <Dot
-            diameter={Math.round(height * (isAccented ? ACCENTED_DIAMETER : NORMAL_DIAMETER))}
-            isLit={index === litIndex}
-            isHollow={isHollow}
-            color={color}
-          />
-        </Fragment>
+    <View aria-hidden testID="beat-indicator" style={[styles.row, { height, maxWidth }]}>
+      {diameters.map((diameter, index) => (
+        <Dot
+          key={index}
+          diameter={diameter}
+          isLit={index === litIndex}
+          isHollow={isHollow}
+          color={color}
+        />
       ))}
     </View>
   );
@@ -83,13 +85,13 @@ export function BeatDots({
 
 const styles = StyleSheet.create({
   row: {
-    alignSelf: 'stretch',
+    width: '97%',
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 4,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
   },
-  gap: { flexShrink: 7 },
   dot: { flexShrink: 1 },
   base: { width: '100%', aspectRatio: 1, borderRadius: radius.round },
   layer: { position: 'absolute', inset: 0, borderRadius: radius.round },

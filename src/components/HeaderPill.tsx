@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FIXED_CONTROL_FONT_SCALE, spacing } from '@/src/theme/tokens';
+import { spacing } from '@/src/theme/tokens';
 
 import { AppText } from './AppText';
 import { GlassButton } from './GlassButton';
@@ -11,13 +11,7 @@ type Props = { label: string; onPress: () => void };
 export function HeaderPill({ label, onPress }: Props): ReactElement {
   return (
     <GlassButton label={label} onPress={onPress}>
-      <AppText
-        size={16}
-        weight="medium"
-        color="primary"
-        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-        style={styles.label}
-      >
+      <AppText size={16} weight="medium" color="primary" isScaleLimited style={styles.label}>
         {label}
       </AppText>
     </GlassButton>

@@ -1,6 +1,6 @@
 import { SymbolView, type AndroidSymbol, type SFSymbol } from 'expo-symbols';
 import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorToken } from '@/src/theme/colors';
 import { useColors } from '@/src/theme/useColors';
@@ -53,8 +53,12 @@ export function Icon({ name, size = 24, color = 'primary' }: Props): ReactElemen
         size={symbolSize}
         tintColor={colors[color]}
         weight="medium"
-        style={{ width: frameSize, height: frameSize }}
+        style={[styles.symbol, { width: frameSize, height: frameSize }]}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  symbol: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -15,7 +15,11 @@ export function Readout({ value, size, color }: Props): ReactElement {
       color={color}
       isTabular
       // The padding keeps the negative letter spacing from clipping the last digit.
-      style={{ lineHeight: size * 1.08, letterSpacing: size * -0.06, paddingRight: size * 0.06 }}
+      style={{
+        marginVertical: size * -0.065,
+        letterSpacing: size * -0.06,
+        paddingRight: size * 0.06,
+      }}
     >
       {value}
     </AppText>

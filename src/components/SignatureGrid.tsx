@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { SignatureId } from '@/src/rhythm/signatures';
-import { FIXED_CONTROL_FONT_SCALE, MIN_TARGET_SIZE } from '@/src/theme/tokens';
+import { MIN_TARGET_SIZE } from '@/src/theme/tokens';
 
 import { AppText } from './AppText';
 import { OptionGrid } from './OptionGrid';
@@ -39,12 +39,7 @@ export function SignatureGrid({
           style={{ minHeight }}
         >
           {(color) => (
-            <AppText
-              size={fontSize}
-              weight="medium"
-              color={color}
-              maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-            >
+            <AppText size={fontSize} weight="medium" color={color} isScaleLimited>
               {signatureId}
             </AppText>
           )}

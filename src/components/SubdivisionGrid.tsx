@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getClicksPerBeat, SUBDIVISION_IDS, type SubdivisionId } from '@/src/rhythm/subdivisions';
-import { FIXED_CONTROL_FONT_SCALE, spacing } from '@/src/theme/tokens';
+import { spacing } from '@/src/theme/tokens';
 
 import { AppText } from './AppText';
 import { NoteGroup } from './NoteGroup';
@@ -30,13 +30,7 @@ export function SubdivisionGrid({ value, onSelect }: Props): ReactElement {
             {(color, secondaryColor) => (
               <>
                 <NoteGroup subdivisionId={subdivisionId} height={36} color={color} />
-                <AppText
-                  variant="label"
-                  weight="medium"
-                  color={color}
-                  isCentered
-                  maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-                >
+                <AppText variant="label" weight="medium" color={color} isCentered isScaleLimited>
                   {name}
                 </AppText>
                 <AppText
@@ -44,7 +38,7 @@ export function SubdivisionGrid({ value, onSelect }: Props): ReactElement {
                   weight="regular"
                   color={secondaryColor}
                   isCentered
-                  maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+                  isScaleLimited
                 >
                   {rate}
                 </AppText>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { clampToRange, type NumberRange } from '@/src/rhythm/numberRange';
-import { FIXED_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
+import { MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
 import { getAdjustableProps } from './accessibilityProps';
@@ -55,7 +55,7 @@ export function ValueSlider(props: Props): ReactElement {
         variant="secondary"
         color="textSecondary"
         isTabular
-        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+        isScaleLimited
         style={styles.value}
       >
         {valueText}
@@ -67,6 +67,7 @@ export function ValueSlider(props: Props): ReactElement {
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   track: { flex: 1 },
-  slider: { minHeight: MIN_TARGET_SIZE },
+  // The style goes to a wrapper; as a row, it stretches the native view to the full height.
+  slider: { height: MIN_TARGET_SIZE, flexDirection: 'row' },
   value: { minWidth: 60, textAlign: 'right' },
 });

@@ -1,5 +1,6 @@
 import type { ViewProps } from 'react-native';
 
+import { i18n } from '@/src/i18n/i18n';
 import type { NumberRange } from '@/src/rhythm/numberRange';
 
 export type AccessibilityAction = { name: string; label?: string; perform: () => void };
@@ -36,8 +37,16 @@ export function getAdjustableProps(adjustable: Adjustable): ViewProps {
     'aria-valuenow': value,
     'aria-valuetext': valueText,
     ...getActionProps([
-      { name: 'increment', perform: () => onStep(1) },
-      { name: 'decrement', perform: () => onStep(-1) },
+      {
+        name: 'increment',
+        label: i18n.t('numberField.increase', { label }),
+        perform: () => onStep(1),
+      },
+      {
+        name: 'decrement',
+        label: i18n.t('numberField.decrease', { label }),
+        perform: () => onStep(-1),
+      },
       ...extraActions,
     ]),
   };

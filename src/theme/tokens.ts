@@ -11,9 +11,6 @@ export const FADE_DURATION_MS = 180;
 export const LAYOUT_DURATION_MS = 220;
 export const EASING_CONTROL_POINTS = [0.33, 0, 0.2, 1] as const;
 
-/** The largest text scale inside a control whose width is fixed. */
-export const FIXED_CONTROL_FONT_SCALE = 1.2;
-
 export const fontFamilies = {
   light: 'Inter-Light',
   regular: 'Inter-Regular',

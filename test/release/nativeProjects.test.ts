@@ -47,7 +47,7 @@ it.each([
   ['CFBundleDevelopmentRegion', 'fr'],
   ['CFBundleLocalizations', ['fr']],
   ['UIBackgroundModes', ['audio']],
-  ['NSMicrophoneUsageDescription', undefined],
+  ['NSMicrophoneUsageDescription', 'Au Clic n’utilise jamais le micro.'],
   [
     'UISupportedInterfaceOrientations',
     expect.not.arrayContaining(['UIInterfaceOrientationLandscapeLeft']),

@@ -21,7 +21,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A centred card that stays above the keyboard, to pass to `showDialog`. */
+/** A card that stays above the keyboard, to pass to `showDialog`. */
 export function Dialog(props: Props): ReactElement {
   const { title, message, confirmLabel, isDestructive, isConfirmDisabled, onConfirm } = props;
   const { t } = useTranslation();
@@ -39,6 +39,7 @@ export function Dialog(props: Props): ReactElement {
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.scrollContent, { paddingBottom: GUTTER + insets.bottom }]}
       >
+        <View style={styles.spaceAbove} />
         <View
           onAccessibilityEscape={closeDialog}
           style={[styles.card, { backgroundColor: colors.surface }]}
@@ -70,6 +71,7 @@ export function Dialog(props: Props): ReactElement {
             />
           </View>
         </View>
+        <View style={styles.spaceBelow} />
       </ScrollView>
     </KeyboardAvoidingView>
   );
@@ -77,7 +79,10 @@ export function Dialog(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
-  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: GUTTER },
+  scrollContent: { flexGrow: 1, alignItems: 'center', padding: GUTTER },
+  // Above the centre, the card is mostly clear of the keyboard before it is moved.
+  spaceAbove: { flexGrow: 1 },
+  spaceBelow: { flexGrow: 2 },
   card: {
     width: '100%',
     maxWidth: 340,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { getFontStyle, MIN_TARGET_SIZE, radius, spacing, textVariants } from '@/src/theme/tokens';
@@ -6,6 +6,9 @@ import { useColors } from '@/src/theme/useColors';
 
 import { AppText } from '../AppText';
 import { useAnnouncement } from '../useAnnouncement';
+
+/** Android shows no keyboard until the dialog's window has focus. */
+const FOCUS_DELAY_MS = 150;
 
 type Props = TextInputProps & {
   label: string;
@@ -27,12 +30,20 @@ function ErrorMessage({ message }: { message: string }): ReactElement {
 export function DialogInput({ label, hint, errorMessage, ...inputProps }: Props): ReactElement {
   const colors = useColors();
   const borderColor = errorMessage ? colors.danger : colors.controlBackground;
+  const inputRef = useRef<TextInput>(null);
+
+  // Not `autoFocus`, with which iOS ignores `selectTextOnFocus`.
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <View style={styles.container}>
       <View style={[styles.field, { backgroundColor: colors.controlBackground, borderColor }]}>
         <TextInput
           aria-label={label}
-          autoFocus
+          ref={inputRef}
           selectTextOnFocus
           autoCorrect={false}
           submitBehavior="submit"

@@ -11,7 +11,7 @@ import { Touchable } from '@/src/components/Touchable';
 import { useActions, usePlayer, useRecords } from '@/src/state/hooks';
 import { getNowPlaying } from '@/src/state/nowPlaying';
 import type { PlayerMode } from '@/src/state/stores';
-import { FIXED_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
+import { MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
 
 import { useTabBarLayout } from './useTabBarLayout';
 
@@ -44,7 +44,7 @@ function NowPlayingBar({ mode, marginBottom }: BarProps): ReactElement {
           variant="secondary"
           weight="semibold"
           numberOfLines={1}
-          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+          isScaleLimited
           style={styles.title}
         >
           {title}
@@ -53,7 +53,7 @@ function NowPlayingBar({ mode, marginBottom }: BarProps): ReactElement {
           variant="secondary"
           color="textSecondary"
           isTabular
-          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+          isScaleLimited
           style={styles.subtitle}
         >
           {subtitle}

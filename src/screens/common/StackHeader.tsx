@@ -7,7 +7,7 @@ import { GlassButton } from '@/src/components/GlassButton';
 import { Icon } from '@/src/components/Icon';
 import { ScreenHeader } from '@/src/components/ScreenHeader';
 import type { ColorToken } from '@/src/theme/colors';
-import { FIXED_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
+import { MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
 
 type Props = {
   title: string;
@@ -28,7 +28,7 @@ export function StackHeader({ title, titleColor, backIcon, backLabel }: Props): 
         variant="headline"
         color={titleColor}
         isCentered
-        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+        isScaleLimited
         style={styles.title}
       >
         {title}

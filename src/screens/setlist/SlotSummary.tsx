@@ -6,7 +6,7 @@ import { AppText } from '@/src/components/AppText';
 import { Glyph } from '@/src/components/Glyph';
 import { formatPattern } from '@/src/i18n/format';
 import { isSong, type SetlistSlot } from '@/src/setlist/setlist';
-import { FIXED_CONTROL_FONT_SCALE, radius, spacing } from '@/src/theme/tokens';
+import { radius, spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 import { useScreenSize } from '@/src/theme/useScreenSize';
 
@@ -26,7 +26,7 @@ function SlotBadge({ slot, isLoaded }: Props): ReactElement {
         size={14}
         weight="semibold"
         color={isSong(slot) ? songColor : 'textSecondary'}
-        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+        isScaleLimited
       >
         {slot.index}
       </AppText>
@@ -53,14 +53,10 @@ export function SlotSummary({ slot, isLoaded }: Props): ReactElement {
               </View>
             )}
             <View style={styles.tempo}>
-              <AppText size={isCompact ? 18 : 21} maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}>
+              <AppText size={isCompact ? 18 : 21} isScaleLimited>
                 {slot.bpm}
               </AppText>
-              <AppText
-                size={11}
-                color="textSecondary"
-                maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-              >
+              <AppText size={11} color="textSecondary" isScaleLimited>
                 {t('common.bpm')}
               </AppText>
             </View>

@@ -10,7 +10,6 @@ import { useOverlay } from '@/src/components/overlay/useOverlay';
 import { formatTimerMinutes } from '@/src/i18n/format';
 import { useActions, useRecords } from '@/src/state/hooks';
 import { TIMER_MINUTES_RANGE } from '@/src/storage/records';
-import { FIXED_CONTROL_FONT_SCALE } from '@/src/theme/tokens';
 
 const PRESET_MINUTES = [0, 1, 2, 3, 5, 10, 15, 20, 30, 45, 60];
 
@@ -20,7 +19,7 @@ function DurationTile(props: TileProps): ReactElement {
   return (
     <OptionTile {...props} style={{ minHeight: 52 }}>
       {(color) => (
-        <AppText weight="medium" color={color} maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}>
+        <AppText weight="medium" color={color} isScaleLimited>
           {props.label}
         </AppText>
       )}

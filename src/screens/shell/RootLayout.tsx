@@ -16,12 +16,14 @@ import { NoticeStack } from './NoticeStack';
 import { PlaybackEffects } from './PlaybackEffects';
 
 export function RootLayout(): ReactElement | null {
-  const { unlockTabletRotation } = useActions();
+  const { unlockTabletRotation, stopPlayback } = useActions();
   const [hasLoadedFonts, fontError] = useFonts(FONT_ASSETS);
   const hasLoadedRecords = useUiState((ui) => ui.hasLoadedRecords);
   const isReady = hasLoadedRecords && (hasLoadedFonts || fontError !== null);
 
   useEffect(() => unlockTabletRotation(), [unlockTabletRotation]);
+  // Android can keep JS running after the app is swiped away, which only unmounts this root.
+  useEffect(() => stopPlayback, [stopPlayback]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
@@ -34,6 +36,7 @@ export function RootLayout(): ReactElement | null {
           <OverlayProvider>
             <Stack screenOptions={{ headerShown: false }}>
               <Stack.Screen name="(tabs)" />
+              {/* A full-screen back swipe would compete with the sliders. */}
               <Stack.Screen name="settings" options={{ fullScreenGestureEnabled: false }} />
               <Stack.Screen name="stage" options={{ animation: 'fade', gestureEnabled: false }} />
             </Stack>

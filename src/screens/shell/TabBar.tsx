@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/src/components/AppText';
@@ -34,7 +34,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return (
     <View style={[styles.container, { left: sidebarWidth, bottom }]}>
       <GlassSurface
-        role="tablist"
+        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
         style={[styles.bar, { width, height, borderRadius: height / 2 }]}
       >
         <Animated.View

@@ -64,6 +64,14 @@ describe('in the background', () => {
   });
 });
 
+it('stops when the app is closed', async () => {
+  const { engine } = await startSimple();
+
+  screen.unmount();
+
+  expect(engine.isStreaming).toBe(false);
+});
+
 describe('the wake lock', () => {
   it('is not taken while idle', async () => {
     await renderApp();

@@ -5,7 +5,6 @@ import { AppText } from '@/src/components/AppText';
 import { joinWithDots } from '@/src/i18n/format';
 import { clampToRange } from '@/src/rhythm/numberRange';
 import { getTempoMarking } from '@/src/rhythm/tempo';
-import { FIXED_CONTROL_FONT_SCALE } from '@/src/theme/tokens';
 
 import { useSimpleStatus } from '../common/useSimpleStatus';
 
@@ -24,7 +23,7 @@ export function RingCaption({ bpm, ringSize }: Props): ReactElement {
       color="textSecondary"
       isTabular
       numberOfLines={1}
-      maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+      isScaleLimited
       style={{ marginTop: -ringSize * 0.01, marginBottom: ringSize * 0.06 - 6 }}
     >
       {status ?? joinWithDots(t('common.bpm'), t(`tempo.markings.${getTempoMarking(bpm)}`))}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
 import { Touchable } from '@/src/components/Touchable';
-import { FIXED_CONTROL_FONT_SCALE, radius, spacing } from '@/src/theme/tokens';
+import { radius, spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 import { useScreenSize } from '@/src/theme/useScreenSize';
 
@@ -31,22 +31,12 @@ export function SelectorCard({
       onPress={onPress}
       style={[styles.card, isCompact && styles.compactCard, { backgroundColor: colors.surface }]}
     >
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-      >
+      <AppText variant="caption" color="textSecondary" isScaleLimited>
         {title}
       </AppText>
       <View style={[styles.drawing, isCompact && styles.compactDrawing]}>{children}</View>
       {!isCompact && (
-        <AppText
-          variant="label"
-          weight="medium"
-          color="primary"
-          isCentered
-          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-        >
+        <AppText variant="label" weight="medium" color="primary" isCentered isScaleLimited>
           {caption}
         </AppText>
       )}

@@ -9,7 +9,7 @@ import { Glyph } from '@/src/components/Glyph';
 import { Icon } from '@/src/components/Icon';
 import { Touchable } from '@/src/components/Touchable';
 import { formatSongTitle } from '@/src/i18n/format';
-import { FIXED_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
+import { MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
 import { useScreenSize } from '@/src/theme/useScreenSize';
 
 import { useLoadedSong } from '../common/useLoadedSong';
@@ -41,17 +41,13 @@ export function SlotNavigator(): ReactElement | null {
             size={16}
             weight="semibold"
             numberOfLines={1}
-            maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+            isScaleLimited
             style={styles.title}
           >
             {formatSongTitle(song)}
           </AppText>
           {isModified && (
-            <AppText
-              variant="caption"
-              color="primary"
-              maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-            >
+            <AppText variant="caption" color="primary" isScaleLimited>
               {t('stage.modified')}
             </AppText>
           )}
@@ -62,7 +58,7 @@ export function SlotNavigator(): ReactElement | null {
           weight="regular"
           color="textSecondary"
           numberOfLines={1}
-          maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+          isScaleLimited
         >
           {upNext}
         </AppText>

@@ -10,7 +10,7 @@ import { useHoldRepeat } from '@/src/components/useHoldRepeat';
 import { useTouchDown } from '@/src/components/useTouchDown';
 import { clampBpm } from '@/src/rhythm/tempo';
 import { useActions, useRecords, useUiState } from '@/src/state/hooks';
-import { FIXED_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
+import { MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
 import { useScreenSize } from '@/src/theme/useScreenSize';
 
 function StepButton({ deltaBpm, size }: { deltaBpm: 1 | -1; size: number }): ReactElement {
@@ -53,7 +53,7 @@ function TapButton({ size }: { size: number }): ReactElement {
         variant="title"
         size={19}
         color={needsSecondTap ? 'primary' : 'text'}
-        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
+        isScaleLimited
         style={!needsSecondTap && styles.capitals}
       >
         {t(needsSecondTap ? 'tempo.tapAgain' : 'tempo.tap')}

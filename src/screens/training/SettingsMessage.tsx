@@ -7,7 +7,7 @@ import { Icon } from '@/src/components/Icon';
 import { Touchable } from '@/src/components/Touchable';
 import { useAnnouncement } from '@/src/components/useAnnouncement';
 import { useActions, useRecords } from '@/src/state/hooks';
-import { FIXED_CONTROL_FONT_SCALE, spacing } from '@/src/theme/tokens';
+import { spacing } from '@/src/theme/tokens';
 import {
   isPlayable,
   isRamp,
@@ -29,12 +29,7 @@ function Message({ text, isError, fix }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <Icon name={isError ? 'warning' : 'info'} size={20} color={color} />
-      <AppText
-        variant="label"
-        color={color}
-        maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-        style={styles.text}
-      >
+      <AppText variant="label" color={color} isScaleLimited style={styles.text}>
         {text}
       </AppText>
       {fix && (
@@ -43,13 +38,7 @@ function Message({ text, isError, fix }: Props): ReactElement {
           onPress={() => updateRecord('training', fix.changes)}
           style={styles.action}
         >
-          <AppText
-            size={14}
-            weight="semibold"
-            color="primary"
-            isCentered
-            maxFontSizeMultiplier={FIXED_CONTROL_FONT_SCALE}
-          >
+          <AppText size={14} weight="semibold" color="primary" isCentered isScaleLimited>
             {fix.label}
           </AppText>
         </Touchable>
