@@ -183,6 +183,7 @@ export const fr = {
     },
     rhythmSheet: 'Signature et subdivision',
     finished: 'Exercice terminé',
+    timer: 'Minuteur : {{duration}}',
     remaining: 'Reste {{time}}',
     invalid: {
       status: 'À régler',
@@ -275,7 +276,7 @@ export const fr = {
     outputDisconnected: 'Clic arrêté : casque déconnecté',
     timerElapsed: 'Minuteur écoulé',
     resetDone: 'Tout est réinitialisé',
-    recordsReset: 'Données abîmées, remises à zéro : {{names}}.',
+    recordsReset: 'Données endommagées, remises à zéro : {{names}}.',
     recordsUnreadable: 'Impossible de lire : {{names}}. Rien n’est effacé, relance l’app.',
     slots_one: 'emplacement {{numbers}} de la setlist',
     slots_other: 'emplacements {{numbers}} de la setlist',

@@ -7,7 +7,7 @@ import {
   generateBars,
 } from '@/test/helpers/programs';
 
-import { countBars, getRampRemainder, getRampSeconds, getRampSteps } from './ramp';
+import { countBars, getRampSeconds, getRampSteps, getRunSteps } from './ramp';
 
 const RAMP = { exercise: 'accel', rampStartBpm: 80, rampEndBpm: 100, stepBpm: 5, barsPerStep: 2 };
 const rampArbitrary = createExerciseArbitrary('accel', 'decel');
@@ -95,10 +95,15 @@ describe('after an edit in bar 5, at 90 BPM', () => {
     expect(playToEnd({ ...RAMP, stepBpm: 1 }, playedBars)[5].barNumber).toBe(6);
   });
 
-  it('counts the remaining bars and steps on the new settings', () => {
-    const bar = playToEnd({ ...RAMP, rampEndBpm: 93 }, playedBars)[5];
+  it('lists the steps that were played, then those of the new settings', () => {
+    const bar = playToEnd({ ...RAMP, rampEndBpm: 82 }, playedBars)[5];
 
-    expect(getRampRemainder(bar)).toEqual({ barCount: 4, stepCount: 1 });
+    expect(getRunSteps(bar)).toEqual([
+      { bpm: 80, barCount: 2 },
+      { bpm: 85, barCount: 2 },
+      { bpm: 90, barCount: 1 },
+      { bpm: 82, barCount: 4 },
+    ]);
   });
 });
 

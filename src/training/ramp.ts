@@ -6,18 +6,15 @@ const CLOSING_BAR_COUNT = 4;
 
 export type RampStep = { bpm: number; barCount: number };
 
-type RampPosition = {
-  bpm: number;
-  stepNumber: number;
+type RampProgress = {
+  /** The steps before the current one, as they were played. */
+  completedSteps: RampStep[];
   barNumberInStep: number;
 };
 
-export type RampBar = Bar & {
-  kind: 'ramp';
-  settings: TrainingSettings;
-  stepNumber: number;
-  barNumberInStep: number;
-};
+type RampPosition = RampProgress & { bpm: number };
+
+export type RampBar = Bar & RampProgress & { kind: 'ramp'; settings: TrainingSettings };
 
 /** Returns the BPM between `bpm` and the end tempo; negative when `bpm` is past it. */
 function getRemainingBpm(settings: TrainingSettings, bpm: number): number {
@@ -53,23 +50,26 @@ export function getRampSeconds(settings: TrainingSettings): number {
   );
 }
 
-/** Counts the bars and steps that follow `bar`. */
-export function getRampRemainder(bar: RampBar): { barCount: number; stepCount: number } {
-  const steps = getRampSteps(bar.settings, bar.rhythm.bpm);
-  return { barCount: countBars(steps) - bar.barNumberInStep, stepCount: steps.length - 1 };
+/** Returns the steps of the whole run: those played before `bar`, then those that remain. */
+export function getRunSteps(bar: RampBar): RampStep[] {
+  return [...bar.completedSteps, ...getRampSteps(bar.settings, bar.rhythm.bpm)];
 }
 
 /** `settings` differs from `previous.settings` after an edit during the run. */
 function getNextPosition(settings: TrainingSettings, previous: RampBar): RampPosition | null {
-  const { stepNumber, barNumberInStep } = previous;
+  const { completedSteps, barNumberInStep } = previous;
   const { bpm } = previous.rhythm;
-  const sameStep = { bpm, stepNumber, barNumberInStep: barNumberInStep + 1 };
+  const sameStep = { bpm, completedSteps, barNumberInStep: barNumberInStep + 1 };
 
   const isClosing = bpm === settings.rampEndBpm && bpm === previous.settings.rampEndBpm;
   if (isClosing) return barNumberInStep < CLOSING_BAR_COUNT ? sameStep : null;
 
   if (getRemainingBpm(settings, bpm) > 0 && barNumberInStep < settings.barsPerStep) return sameStep;
-  return { bpm: getNextStepBpm(settings, bpm), stepNumber: stepNumber + 1, barNumberInStep: 1 };
+  return {
+    bpm: getNextStepBpm(settings, bpm),
+    completedSteps: [...completedSteps, { bpm, barCount: barNumberInStep }],
+    barNumberInStep: 1,
+  };
 }
 
 /** Returns the bar after `previous`, or null after the last closing bar. */
@@ -79,14 +79,14 @@ export function getNextRampBar(
 ): RampBar | null {
   const position = previous
     ? getNextPosition(settings, previous)
-    : { bpm: settings.rampStartBpm, stepNumber: 1, barNumberInStep: 1 };
+    : { bpm: settings.rampStartBpm, completedSteps: [], barNumberInStep: 1 };
   if (!position) return null;
 
   const rhythm = getTrainingRhythm(settings, position.bpm);
   return {
     kind: 'ramp',
     settings,
-    stepNumber: position.stepNumber,
+    completedSteps: position.completedSteps,
     barNumberInStep: position.barNumberInStep,
     barNumber: (previous?.barNumber ?? 0) + 1,
     rhythm,

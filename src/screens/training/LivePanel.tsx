@@ -6,6 +6,7 @@ import { AppText } from '@/src/components/AppText';
 import { Icon } from '@/src/components/Icon';
 import { useAnnouncement } from '@/src/components/useAnnouncement';
 import { useMeasuredSize } from '@/src/components/useMeasuredSize';
+import { useRecords } from '@/src/state/hooks';
 import { getTint } from '@/src/theme/colors';
 import { radius, spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
@@ -17,6 +18,12 @@ import { ExerciseChart } from './chart/ExerciseChart';
 import { PanelHeader } from './PanelHeader';
 import { getPanelText } from './panelText';
 import { useExerciseState } from './useExerciseState';
+
+const LAYOUTS = {
+  compact: { chartHeight: 36, indicatorHeight: 30 },
+  regular: { chartHeight: 58, indicatorHeight: 38 },
+  wide: { chartHeight: 220, indicatorHeight: 64 },
+};
 
 function FinishedBanner({ minHeight }: { minHeight: number }): ReactElement {
   const { t } = useTranslation();
@@ -35,30 +42,27 @@ function FinishedBanner({ minHeight }: { minHeight: number }): ReactElement {
 /** The plan of the exercise before it starts, and what is being heard while it runs. */
 export function LivePanel(): ReactElement {
   const colors = useColors();
-  const { isWide } = useScreenSize();
+  const { isWide, sizeClass } = useScreenSize();
   const [chartSize, handleChartLayout] = useMeasuredSize();
+  const timerMinutes = useRecords(({ prefs }) => prefs.timerMinutes);
   const state = useExerciseState();
-  const text = getPanelText(state);
+  const text = getPanelText(state, timerMinutes);
   const rhythm =
     state.bar?.rhythm ?? getTrainingRhythm(state.settings, getStartBpm(state.settings));
-  const indicatorHeight = isWide ? 64 : 38;
+  const { chartHeight, indicatorHeight } = LAYOUTS[sizeClass];
 
   return (
     <View style={[styles.panel, isWide && styles.widePanel, { backgroundColor: colors.surface }]}>
-      <PanelHeader bpm={rhythm.bpm} text={text} />
+      <PanelHeader bpm={rhythm.bpm} text={text} width={chartSize.width} />
       <View>
-        <View
-          aria-hidden
-          onLayout={handleChartLayout}
-          style={isWide ? styles.wideChart : styles.chart}
-        >
+        <View aria-hidden onLayout={handleChartLayout} style={{ height: chartHeight }}>
           <ExerciseChart state={state} size={chartSize} />
         </View>
         <View style={styles.captions}>
           {text.captions.map((caption, index) => (
             <AppText
               key={index}
-              variant={isWide ? 'secondary' : 'caption'}
+              variant={isWide ? 'label' : 'caption'}
               weight="regular"
               color="textSecondary"
             >
@@ -85,8 +89,6 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   widePanel: { flex: 1, justifyContent: 'space-evenly', paddingHorizontal: spacing.xxl },
-  chart: { height: 58 },
-  wideChart: { height: 220 },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

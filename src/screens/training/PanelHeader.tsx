@@ -11,15 +11,14 @@ import { selectPosition } from '@/src/state/selectors';
 import { getTint } from '@/src/theme/colors';
 import { radius, spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
-import { useScreenSize } from '@/src/theme/useScreenSize';
 
 import type { PanelText } from './panelText';
 
-const FONT_SIZES = {
-  compact: { readout: 46, headline: 15, phase: 13 },
-  regular: { readout: 60, headline: 17, phase: 15 },
-  wide: { readout: 88, headline: 20, phase: 17 },
-};
+function getFontSizes(width: number): { readout: number; headline: number; phase: number } {
+  if (width >= 520) return { readout: 104, headline: 24, phase: 18 };
+  if (width >= 310) return { readout: 60, headline: 17, phase: 15 };
+  return { readout: 44, headline: 15, phase: 13 };
+}
 
 function PhaseLine({ text, fontSize }: { text: PanelText; fontSize: number }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +35,13 @@ function PhaseLine({ text, fontSize }: { text: PanelText; fontSize: number }): R
     return (
       <View style={[styles.badge, { backgroundColor: getTint(colors[badge.color]) }]}>
         <Icon name={badge.icon} size={fontSize + 1} color={badge.color} />
-        <AppText size={fontSize} weight="semibold" color={badge.color} style={styles.phase}>
+        <AppText
+          size={fontSize}
+          weight="semibold"
+          color={badge.color}
+          isScaleLimited
+          style={styles.phase}
+        >
           {phase}
         </AppText>
       </View>
@@ -48,17 +53,17 @@ function PhaseLine({ text, fontSize }: { text: PanelText; fontSize: number }): R
     line = t('training.remaining', { time: formatClock(remainingSeconds) });
   if (isChangePending) line = t('player.nextBar');
   return (
-    <AppText size={fontSize} color="textSecondary" isTabular style={styles.phase}>
+    <AppText size={fontSize} color="textSecondary" isTabular isScaleLimited style={styles.phase}>
       {line}
     </AppText>
   );
 }
 
-type Props = { bpm: number; text: PanelText };
+type Props = { bpm: number; text: PanelText; width: number };
 
-export function PanelHeader({ bpm, text }: Props): ReactElement {
+export function PanelHeader({ bpm, text, width }: Props): ReactElement {
   const { t } = useTranslation();
-  const fontSizes = FONT_SIZES[useScreenSize().sizeClass];
+  const fontSizes = getFontSizes(width);
   return (
     <View style={styles.header}>
       <View accessible testID="training-tempo" style={styles.tempo}>
@@ -68,7 +73,13 @@ export function PanelHeader({ bpm, text }: Props): ReactElement {
         </AppText>
       </View>
       <View accessible style={styles.status}>
-        <AppText variant="headline" size={fontSizes.headline} isTabular style={styles.headline}>
+        <AppText
+          variant="headline"
+          size={fontSizes.headline}
+          isTabular
+          isScaleLimited
+          style={styles.headline}
+        >
           {text.headline}
         </AppText>
         <PhaseLine text={text} fontSize={fontSizes.phase} />
@@ -78,9 +89,9 @@ export function PanelHeader({ bpm, text }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   tempo: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
-  status: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end', gap: 2 },
+  status: { flex: 1, alignItems: 'flex-end', gap: 2 },
   headline: { textAlign: 'right' },
   phase: { paddingVertical: 3, textAlign: 'right' },
   badge: {

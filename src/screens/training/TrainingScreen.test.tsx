@@ -191,6 +191,12 @@ describe('"Exercice terminé"', () => {
   });
 });
 
+it('shows the timer before an endless exercise starts', async () => {
+  await openTraining({ exercise: 'ghost' }, { timerMinutes: 5 });
+
+  expect(screen.getByText('Minuteur : 5 min')).toBeVisible();
+});
+
 it('does not apply the timer to a ramp', async () => {
   const { engine, playFor } = await startExercise({}, { timerMinutes: 1 });
 

@@ -31,7 +31,11 @@ export function TrainingScreen(): ReactElement {
   );
 
   return (
-    <TabScreen ownMode="training" sidebar={sidebar}>
+    <TabScreen
+      ownMode="training"
+      sidebar={sidebar}
+      footer={<TrainingFooter onStart={() => scrollRef.current?.scrollTo({ y: 0 })} />}
+    >
       <ScreenHeader title={isWide ? undefined : t('tabs.training')}>
         <SettingsButton />
       </ScreenHeader>
@@ -46,7 +50,6 @@ export function TrainingScreen(): ReactElement {
           <ExerciseFields />
         </FadingScrollView>
       )}
-      <TrainingFooter onStart={() => scrollRef.current?.scrollTo({ y: 0 })} />
     </TabScreen>
   );
 }

@@ -6,6 +6,7 @@ import {
   formatDuration,
   formatInteger,
   formatPercent,
+  formatTimerMinutes,
   joinWithDots,
 } from '@/src/i18n/format';
 import { i18n } from '@/src/i18n/i18n';
@@ -14,12 +15,12 @@ import { getMuteProbability, type GhostBar } from '@/src/training/ghostClick';
 import { getSectionBarCount, type PulseBar } from '@/src/training/pulseShift';
 import {
   countBars,
-  getRampRemainder,
   getRampSeconds,
   getRampSteps,
+  getRunSteps,
   type RampBar,
 } from '@/src/training/ramp';
-import type { TrainingSettings } from '@/src/training/trainingSettings';
+import { isRamp, type TrainingSettings } from '@/src/training/trainingSettings';
 
 import type { ExerciseState } from './useExerciseState';
 
@@ -34,27 +35,29 @@ export type PanelText = {
   captions: [string, string];
 };
 
-function getTempoCaptions(settings: TrainingSettings): PanelText['captions'] {
-  return [formatBpm(settings.rampStartBpm), formatBpm(settings.rampEndBpm)];
+function getTempoCaptions(
+  settings: TrainingSettings,
+  firstBpm: number = settings.rampStartBpm,
+): PanelText['captions'] {
+  return [formatBpm(firstBpm), formatBpm(settings.rampEndBpm)];
 }
 
 function getRampText(settings: TrainingSettings, bar: RampBar | null): PanelText {
-  const captions = getTempoCaptions(settings);
+  const steps = bar ? getRunSteps(bar) : getRampSteps(settings);
+  const captions = getTempoCaptions(settings, steps[0]?.bpm);
   if (!bar) {
     return {
-      headline: formatBarCount(countBars(getRampSteps(settings))),
+      headline: formatBarCount(countBars(steps)),
       phase: t('training.ramp.duration', { duration: formatDuration(getRampSeconds(settings)) }),
       captions,
     };
   }
-  const { barNumber, stepNumber } = bar;
-  const remainder = getRampRemainder(bar);
   return {
     headline: t('training.ramp.bar', {
-      number: formatInteger(barNumber),
-      total: formatInteger(barNumber + remainder.barCount),
+      number: formatInteger(bar.barNumber),
+      total: formatInteger(countBars(steps)),
     }),
-    phase: t('training.ramp.step', { number: stepNumber, total: stepNumber + remainder.stepCount }),
+    phase: t('training.ramp.step', { number: bar.completedSteps.length + 1, total: steps.length }),
     captions,
   };
 }
@@ -120,10 +123,17 @@ function getExerciseText(settings: TrainingSettings, bar: ExerciseState['bar']):
   }
 }
 
-export function getPanelText(state: ExerciseState): PanelText {
+export function getPanelText(state: ExerciseState, timerMinutes: number): PanelText {
   const { settings } = state;
   switch (state.status) {
-    case 'ready':
+    case 'ready': {
+      const text = getExerciseText(settings, null);
+      if (timerMinutes === 0 || isRamp(settings.exercise)) return text;
+      return {
+        ...text,
+        phase: t('training.timer', { duration: formatTimerMinutes(timerMinutes) }),
+      };
+    }
     case 'running':
       return getExerciseText(settings, state.bar);
     case 'invalid':
@@ -136,7 +146,7 @@ export function getPanelText(state: ExerciseState): PanelText {
       return {
         headline: formatBarCount(state.bar.barNumber),
         phase: formatDuration(state.durationSeconds),
-        captions: getExerciseText(settings, null).captions,
+        captions: getExerciseText(settings, state.bar.kind === 'ramp' ? state.bar : null).captions,
       };
   }
 }

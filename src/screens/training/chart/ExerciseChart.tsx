@@ -5,12 +5,24 @@ import { Icon } from '@/src/components/Icon';
 import type { Size } from '@/src/components/useMeasuredSize';
 import { radius } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
+import { getRampSteps, getRunSteps } from '@/src/training/ramp';
 
 import type { ExerciseState } from '../useExerciseState';
 import { AreaChart } from './AreaChart';
 import { BarStrip } from './BarStrip';
-import { getCycleCells, getGhostCells, getProbabilityPoints, getRampPoints } from './chartData';
+import {
+  getCycleCells,
+  getGhostCells,
+  getProbabilityPoints,
+  getRampPoints,
+  type ChartPoint,
+} from './chartData';
 import { Playhead } from './Playhead';
+
+function getAreaPoints({ settings, bar }: ExerciseState): ChartPoint[] {
+  if (settings.exercise === 'ghost') return getProbabilityPoints(settings);
+  return getRampPoints(bar?.kind === 'ramp' ? getRunSteps(bar) : getRampSteps(settings));
+}
 
 type Props = { state: ExerciseState; size: Size };
 
@@ -36,8 +48,7 @@ export function ExerciseChart({ state, size }: Props): ReactElement {
     );
   }
 
-  const points =
-    settings.exercise === 'ghost' ? getProbabilityPoints(settings) : getRampPoints(settings);
+  const points = getAreaPoints(state);
   if (!isRunning) {
     return (
       <AreaChart

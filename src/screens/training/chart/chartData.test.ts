@@ -1,3 +1,4 @@
+import { getRampSteps } from '@/src/training/ramp';
 import {
   createExerciseSource,
   createTrainingSettings,
@@ -16,7 +17,9 @@ function getBar(settings, barNumber) {
 it('gives each step of a ramp a width proportional to its bars', () => {
   const settings = createTrainingSettings({ rampStartBpm: 80, rampEndBpm: 90, barsPerStep: 2 });
 
-  expect(getRampPoints(settings).map(({ x }) => x)).toEqual([0, 0.25, 0.25, 0.5, 0.5, 1]);
+  expect(getRampPoints(getRampSteps(settings)).map(({ x }) => x)).toEqual([
+    0, 0.25, 0.25, 0.5, 0.5, 1,
+  ]);
 });
 
 it('draws the longest ramp with two points a step, not a point a bar', () => {
@@ -27,7 +30,7 @@ it('draws the longest ramp with two points a step, not a point a bar', () => {
     barsPerStep: 16,
   });
 
-  expect(getRampPoints(settings)).toHaveLength(702);
+  expect(getRampPoints(getRampSteps(settings))).toHaveLength(702);
 });
 
 it('shows the ghost bars of the current page, and hides those to come', () => {

@@ -1,6 +1,6 @@
 import type { ExerciseBar } from '@/src/audio/barSource';
 import { MUTE_HISTORY_LENGTH, type GhostBar } from '@/src/training/ghostClick';
-import { countBars, getRampRemainder, getRampSteps } from '@/src/training/ramp';
+import { countBars, getRunSteps, type RampStep } from '@/src/training/ramp';
 import { TRAINING_RANGES, type TrainingSettings } from '@/src/training/trainingSettings';
 
 /** The height of a ramp's lowest step, as a fraction of the chart's. */
@@ -13,19 +13,21 @@ export type ChartPoint = { x: number; y: number };
 
 export type BarCell = 'audible' | 'muted' | 'shifted' | 'upcoming';
 
-export function getRampPoints(settings: TrainingSettings): ChartPoint[] {
-  const steps = getRampSteps(settings);
+export function getRampPoints(steps: RampStep[]): ChartPoint[] {
   const totalBarCount = countBars(steps);
-  const lowestBpm = Math.min(settings.rampStartBpm, settings.rampEndBpm);
-  const bpmSpan = Math.abs(settings.rampEndBpm - settings.rampStartBpm);
-  return steps.flatMap(({ bpm, barCount }, stepIndex) => {
-    const firstBarIndex = stepIndex * settings.barsPerStep;
+  const tempos = steps.map((step) => step.bpm);
+  const lowestBpm = Math.min(...tempos);
+  const bpmSpan = Math.max(Math.max(...tempos) - lowestBpm, 1);
+
+  const points: ChartPoint[] = [];
+  let x = 0;
+  for (const { bpm, barCount } of steps) {
     const y = RAMP_FLOOR + ((1 - RAMP_FLOOR) * (bpm - lowestBpm)) / bpmSpan;
-    return [
-      { x: firstBarIndex / totalBarCount, y },
-      { x: (firstBarIndex + barCount) / totalBarCount, y },
-    ];
-  });
+    points.push({ x, y });
+    x += barCount / totalBarCount;
+    points.push({ x, y });
+  }
+  return points;
 }
 
 export function getProbabilityPoints(settings: TrainingSettings): ChartPoint[] {
@@ -48,11 +50,8 @@ export function getCycleCells({ steadyBars, shiftedBars }: TrainingSettings): Ba
 export function locateBar(bar: ExerciseBar): { barIndex: number; barCount: number } {
   const { settings } = bar;
   switch (bar.kind) {
-    case 'ramp': {
-      // Counted from the end: after an edit, the bars already played are not those of the plan.
-      const barCount = countBars(getRampSteps(settings));
-      return { barIndex: Math.max(barCount - getRampRemainder(bar).barCount - 1, 0), barCount };
-    }
+    case 'ramp':
+      return { barIndex: bar.barNumber - 1, barCount: countBars(getRunSteps(bar)) };
     case 'ghost':
       return { barIndex: (bar.barNumber - 1) % MUTE_HISTORY_LENGTH, barCount: MUTE_HISTORY_LENGTH };
     case 'pulse':
