@@ -47,6 +47,27 @@ test('a long press on the centre of the ring lets a tempo be typed', async ({ pa
   await expect(getRing(page)).toHaveAttribute('aria-valuenow', '93');
 });
 
+test('a slow press of Stop stops playback', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Démarrer');
+
+  await getButton(page, 'Arrêter').click({ delay: 900 });
+
+  await expect(getButton(page, 'Démarrer')).toBeVisible();
+});
+
+test('a double tap on a song does not start playback through the ring that replaces it', async ({
+  page,
+}) => {
+  await openApp(page, GIG_RECORDS);
+  await openTab(page, 'Setlist');
+
+  await getButton(page, /^Emplacement 6,/).dblclick({ delay: 40 });
+
+  await expect(getRing(page)).toHaveAttribute('aria-valuenow', '210');
+  await expect(getButton(page, 'Démarrer')).toBeVisible();
+});
+
 test('a quick press of plus is one step', async ({ page }) => {
   await openApp(page);
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton } from './support/app';
+import { getBounds, getButton, pressButton } from './support/app';
 import { openScene, SCENES } from './support/scenes';
 
 const CONTROL_SELECTOR = '[role=button], [role=radio], [role=switch], [role=tab]';
@@ -61,3 +61,12 @@ for (const sceneName of [
     expect(smallControls).toEqual([]);
   });
 }
+
+test('Training shows Stop where Start was, when it replaces Simple', async ({ page }) => {
+  await openScene(page, SCENES['training-mini-player']);
+  const startBounds = await getBounds(getButton(page, 'Démarrer'));
+
+  await pressButton(page, 'Démarrer');
+
+  expect(await getBounds(getButton(page, 'Arrêter'))).toEqual(startBounds);
+});

@@ -52,6 +52,7 @@ export function collectConsoleProblems(page: Page): string[] {
 
 /** Drags clockwise from the top of the ring, at `radiusRatio` of its radius, in steps of 3°. */
 export async function dragRing(page: Page, degrees: number, radiusRatio = 0.9): Promise<void> {
+  await getRing(page).hover();
   const { centerX, centerY, width } = await getBounds(getRing(page));
   const radius = (radiusRatio * width) / 2;
   await page.mouse.move(centerX, centerY - radius);

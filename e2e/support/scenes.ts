@@ -100,6 +100,7 @@ export const SCENES: Record<string, Scene> = {
   },
   'stage-extreme': { records: EXTREME_RECORDS, steps: [STAGE] },
   'training-ramp-ready': { steps: [TRAINING] },
+  'training-mini-player': { steps: [START, TRAINING] },
   'training-ramp-running': {
     records: { training: { rampStartBpm: 160, rampEndBpm: 200, stepBpm: 10, barsPerStep: 2 } },
     steps: [TRAINING, START, { waitForText: 'Mesure 5 sur 12' }],
@@ -168,6 +169,7 @@ async function performStep(page: Page, step: Step): Promise<void> {
 export async function openScene(page: Page, { records, steps = [] }: Scene): Promise<void> {
   await openApp(page, records);
   for (const step of steps) await performStep(page, step);
+  await page.getByTestId('touch-blocker').last().waitFor({ state: 'detached' });
   await page.evaluate(async () => {
     await document.fonts.ready;
     await new Promise(requestAnimationFrame);

@@ -6,9 +6,9 @@ import { useColors } from '@/src/theme/useColors';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 
-type Props = { isPlaying: boolean; size: number; onPress: () => void; onLongPress?: () => void };
+type Props = { isPlaying: boolean; size: number; onPress: () => void };
 
-export function PlayButton({ isPlaying, size, onPress, onLongPress }: Props): ReactElement {
+export function PlayButton({ isPlaying, size, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const backgroundColor = isPlaying ? colors.dangerFill : colors.primaryFill;
@@ -16,7 +16,6 @@ export function PlayButton({ isPlaying, size, onPress, onLongPress }: Props): Re
     <Touchable
       label={t(isPlaying ? 'player.stop' : 'player.start')}
       onPress={onPress}
-      onLongPress={onLongPress}
       style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }}
     >
       <Glyph name={isPlaying ? 'stop' : 'play'} size={size * 0.48} color="onFill" />

@@ -3,6 +3,7 @@ import { getNameError } from './songName';
 it.each([
   ['', 'empty'],
   [' \u00a0 ', 'empty'],
+  ['\u200b', 'empty'],
   ['A', null],
   [` ${'W'.repeat(30)} `, null],
   ['🥁'.repeat(30), null],

@@ -8,6 +8,7 @@ import { useColors } from '@/src/theme/useColors';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { TouchBlocker } from '../TouchBlocker';
 import { useOverlay } from './useOverlay';
 
 type Props = {
@@ -73,6 +74,7 @@ export function Dialog(props: Props): ReactElement {
         </View>
         <View style={styles.spaceBelow} />
       </ScrollView>
+      <TouchBlocker />
     </KeyboardAvoidingView>
   );
 }

@@ -56,13 +56,15 @@ export function DialogInput({ label, hint, errorMessage, ...inputProps }: Props)
           {hint}
         </AppText>
       </View>
-      {errorMessage && <ErrorMessage message={errorMessage} />}
+      <View style={styles.error}>{errorMessage && <ErrorMessage message={errorMessage} />}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
+  container: { gap: spacing.xs },
+  // One line is reserved, so the buttons do not move while the user types.
+  error: { minHeight: spacing.lg, marginBottom: -spacing.sm },
   field: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,6 +8,7 @@ import { GUTTER, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, spacing } from '@/src/theme
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { TouchBlocker } from '../TouchBlocker';
 import { useOverlay } from './useOverlay';
 
 /** Room for the native drag handle and a strip of backdrop. */
@@ -45,6 +46,7 @@ export function Sheet({ title, subtitle, children }: Props): ReactElement {
         )}
         {children}
       </ScrollView>
+      <TouchBlocker />
     </View>
   );
 }

@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TouchBlocker } from '@/src/components/TouchBlocker';
 import type { PlayerMode } from '@/src/state/stores';
 import { spacing } from '@/src/theme/tokens';
 import { useScreenSize } from '@/src/theme/useScreenSize';
@@ -14,11 +16,14 @@ type Props = {
   ownMode?: PlayerMode;
   /** Shown at the left on a wide screen only. */
   sidebar: ReactNode;
+  /** Below the mini player, so that it does not move when the mini player appears. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 /** The frame of a tab: clear of the status bar and the tab bar, with the mini player. */
-export function TabScreen({ ownMode, sidebar, children }: Props): ReactElement {
+export function TabScreen({ ownMode, sidebar, footer, children }: Props): ReactElement {
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { isCompact, isWide, sidebarWidth } = useScreenSize();
   const tabBar = useTabBarLayout();
@@ -33,8 +38,10 @@ export function TabScreen({ ownMode, sidebar, children }: Props): ReactElement {
       )}
       <View style={[styles.main, isWide && styles.wideMain, { paddingBottom }]}>
         {children}
-        <MiniPlayer hiddenMode={ownMode} />
+        <MiniPlayer hiddenMode={ownMode} marginBottom={footer ? spacing.sm : 0} />
+        {footer}
       </View>
+      {isFocused && <TouchBlocker />}
     </View>
   );
 }

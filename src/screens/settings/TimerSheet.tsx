@@ -12,6 +12,7 @@ import { useActions, useRecords } from '@/src/state/hooks';
 import { TIMER_MINUTES_RANGE } from '@/src/storage/records';
 
 const PRESET_MINUTES = [0, 1, 2, 3, 5, 10, 15, 20, 30, 45, 60];
+const CUSTOM_MINUTES_RANGE = { ...TIMER_MINUTES_RANGE, min: 1 };
 
 type TileProps = { label: string; isSelected: boolean; onSelect: () => void };
 
@@ -43,8 +44,8 @@ export function TimerSheet(): ReactElement {
     showDialog(
       <NumberDialog
         title={t('settings.timer.duration')}
-        value={timerMinutes}
-        range={TIMER_MINUTES_RANGE}
+        value={Math.max(timerMinutes, CUSTOM_MINUTES_RANGE.min)}
+        range={CUSTOM_MINUTES_RANGE}
         onSubmit={applyMinutes}
       />,
     );

@@ -72,7 +72,7 @@ describe('the notice of a corrupt record', () => {
     await renderApp(records);
 
     expect(screen.getByRole('alert')).toHaveTextContent(
-      `Données abîmées, remises à zéro : ${name}.`,
+      `Données endommagées, remises à zéro : ${name}.`,
     );
   });
 

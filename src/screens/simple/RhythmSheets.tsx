@@ -86,7 +86,7 @@ export function AccentSheet(): ReactElement {
                 </AppText>
                 <AccentPattern
                   pattern={getAccentPattern(accentId, rhythm.signatureId)}
-                  maxWidth={118}
+                  maxWidth={108}
                   color={color}
                 />
               </>

@@ -85,12 +85,7 @@ export function TempoRing({ size }: Props): ReactElement {
       </GestureDetector>
       {/* A sibling of the ring, so that a screen reader reaches it as a control of its own. */}
       <View style={[styles.centered, { bottom: buttonBottom }]}>
-        <PlayButton
-          isPlaying={isPlaying}
-          size={buttonSize}
-          onPress={togglePlayback}
-          onLongPress={showTempoDialog}
-        />
+        <PlayButton isPlaying={isPlaying} size={buttonSize} onPress={togglePlayback} />
       </View>
     </View>
   );
