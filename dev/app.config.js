@@ -5,9 +5,5 @@ module.exports = {
   slug: 'au-clic-preview',
   version,
   platforms: ['web'],
-  web: {
-    output: 'single',
-    lang: 'fr',
-    favicon: require.resolve('../assets/icon/splash-light.png'),
-  },
+  web: { output: 'single' },
 };
