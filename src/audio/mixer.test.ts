@@ -4,7 +4,7 @@ function createMixer(samples) {
   return new Mixer(new Map([['wood', Float32Array.from(samples)]]));
 }
 
-it('places a click on its frame, scaled by its gain', () => {
+it('writes a click at its frame, scaled by its gain', () => {
   const mixer = createMixer([1, -0.5]);
 
   mixer.addClick(2, 'wood', 0.5);

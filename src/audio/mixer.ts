@@ -5,14 +5,14 @@ import type { SoundVariant } from './sounds';
 
 const SAMPLE_RANGE = { min: -1, max: 1 };
 
-type PlacedClick = { startFrame: number; endFrame: number; samples: Float32Array };
+type MixerClick = { startFrame: number; endFrame: number; samples: Float32Array };
 
 /**
  * Renders clicks into chunks. Every sound is shorter than the fastest pulse interval, so clicks
  * never overlap and mixing is a block copy, with no per-sample loop for Hermes to interpret.
  */
 export class Mixer {
-  private clicks: PlacedClick[] = [];
+  private clicks: MixerClick[] = [];
   private readonly scaledSounds = new Map<string, Float32Array>();
   private readonly chunk = new Float32Array(CHUNK_FRAME_COUNT);
 

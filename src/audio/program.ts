@@ -22,7 +22,7 @@ export type ProgramEnd = 'completed' | 'timerElapsed';
 
 type Timer = { seconds: number; endTime: number };
 
-/** A bar placed in stream time. */
+/** A bar with its position in stream time. */
 export type ScheduledBar = {
   bar: PlayedBar;
   startTime: number;
@@ -48,8 +48,8 @@ function getTimer(seconds: number, startTime: number, runningTimer: Timer | null
     : { seconds, endTime: startTime + seconds };
 }
 
-/** Places the bar that follows `previous`, or returns the reason why there is none. */
-export function placeNextBar(
+/** Returns the bar that follows `previous`, or returns the reason why there is none. */
+export function createNextScheduledBar(
   program: Program,
   previous: ScheduledBar | null,
 ): ScheduledBar | ProgramEnd {

@@ -118,7 +118,7 @@ export class QueuedClickEngine implements ClickEngine {
     const currentTime = this.getCurrentTime();
     const queueChunkCount = Math.ceil(QUEUE_SECONDS / this.chunkSeconds);
     const horizonChunkIndex = Math.round(currentTime / this.chunkSeconds) + queueChunkCount;
-    // Events that piled up during a stall find the queue full. Skipping them limits rescheduling
+    // Events that accumulated during a stall find the queue full. Skipping them limits rescheduling
     // to once per chunk: the library drops commands when more than 1,023 are pending.
     if (this.nextChunkIndex >= horizonChunkIndex) return;
 

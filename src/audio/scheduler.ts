@@ -4,7 +4,12 @@ import { getBeatSeconds } from '@/src/rhythm/tempo';
 import { getBarClicks } from './barClicks';
 import type { PlayedBar } from './barSource';
 import type { ClickEngine } from './clickEngine';
-import { placeNextBar, type Program, type ProgramEnd, type ScheduledBar } from './program';
+import {
+  createNextScheduledBar,
+  type Program,
+  type ProgramEnd,
+  type ScheduledBar,
+} from './program';
 
 /** A change that waits longer than this for its bar line is reported in the position. */
 const LONG_WAIT_SECONDS = 1;
@@ -105,7 +110,7 @@ export class Scheduler {
   }
 
   private scheduleNextBar(): void {
-    const next = placeNextBar(this.program, this.bars.at(-1) ?? null);
+    const next = createNextScheduledBar(this.program, this.bars.at(-1) ?? null);
     if (typeof next === 'string') {
       this.programEnd = next;
       return;
@@ -114,7 +119,7 @@ export class Scheduler {
     getBarClicks(this.program, next).forEach((click) => this.engine.scheduleClick(click));
   }
 
-  /** The last bar always stays: the next one is placed after it. */
+  /** The last bar always stays: the next one starts at its end. */
   private removeExpiredBars(): void {
     const expiryTime = this.engine.getCurrentTime() - BAR_RETENTION_SECONDS;
     const lastBar = this.bars.at(-1);

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorToken } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/tokens';
@@ -7,18 +7,36 @@ import { useScreenSize } from '@/src/theme/useScreenSize';
 
 import { AppText } from './AppText';
 
-type Props = { label: string; color?: ColorToken; description?: string; children?: ReactNode };
+const MIN_LABEL_WIDTH = 110;
+
+type Props = {
+  label: string;
+  color?: ColorToken;
+  description?: string;
+  /** Wraps a long label onto two lines before moving the control to the next line. */
+  wrapsLabel?: boolean;
+  children?: ReactNode;
+};
 
 /** A label with its control at the right, or on the next line when both do not fit. */
-export function ListRow({ label, color, description, children }: Props): ReactElement {
+export function ListRow({ label, color, description, wrapsLabel, children }: Props): ReactElement {
   const { isCompact } = useScreenSize();
+  const { fontScale } = useWindowDimensions();
+  const wrapStyle = wrapsLabel && [
+    styles.wrappingLabel,
+    { flexBasis: MIN_LABEL_WIDTH * fontScale },
+  ];
   return (
     <View style={styles.row}>
       <View style={styles.line}>
-        <AppText variant={isCompact ? 'secondary' : 'body'} color={color} style={styles.label}>
+        <AppText
+          variant={isCompact ? 'secondary' : 'body'}
+          color={color}
+          style={[styles.label, wrapStyle]}
+        >
           {label}
         </AppText>
-        <View style={styles.control}>{children}</View>
+        <View style={[styles.control, { flexGrow: wrapsLabel ? 0 : 1 }]}>{children}</View>
       </View>
       {description && (
         <AppText variant="label" color="textSecondary" style={styles.description}>
@@ -44,8 +62,8 @@ const styles = StyleSheet.create({
     alignContent: 'center',
   },
   label: { flexShrink: 1, paddingVertical: spacing.sm },
+  wrappingLabel: { flexGrow: 1, paddingVertical: 0 },
   control: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

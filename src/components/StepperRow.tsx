@@ -43,7 +43,7 @@ export function StepperRow(props: Props): ReactElement {
 
   const borderColor = isInvalid ? colors.danger : colors.controlBackground;
   return (
-    <ListRow label={label}>
+    <ListRow label={label} wrapsLabel>
       <View style={styles.stepper}>
         <View style={[styles.track, { backgroundColor: colors.controlBackground, borderColor }]} />
         <Touchable

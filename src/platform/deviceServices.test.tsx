@@ -1,4 +1,4 @@
-import { system } from '@/test/fakes/fakeAudioApi';
+import { AudioContext, system } from '@/test/fakes/fakeAudioApi';
 import { IDLE_DEVICE, launchOnDevice, startOnDevice } from '@/test/helpers/launchOnDevice';
 
 async function runMicrotasks(count, afterEachTask = () => {}) {
@@ -15,6 +15,17 @@ it('decodes each of the six sounds once', async () => {
   await playFor(1);
 
   expect(system.context.decodeCount).toBe(6);
+});
+
+it('decodes the sounds on play when decoding failed at launch', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest
+    .spyOn(AudioContext.prototype, 'decodeAudioData')
+    .mockRejectedValueOnce(new Error('Failed to decode audio data.'));
+
+  const { getClickTimes } = await startOnDevice('simple', { simple: { accentId: 'none' } });
+
+  expect(getClickTimes()).toEqual([0]);
 });
 
 it('replaces a context whose stream was invalidated while idle', async () => {

@@ -9,7 +9,7 @@ import { isPlayable } from '@/src/training/trainingSettings';
 import { CALIBRATION_RHYTHM, createProgram } from './programs';
 import type { PlayerMode } from './stores';
 
-/** Keeps the program of one run in step with the records. */
+/** Keeps the program of one run synchronised with the records. */
 export class PlaybackRun {
   /** Replaced only when something audible has changed. */
   program: Program;

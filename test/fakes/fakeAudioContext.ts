@@ -125,7 +125,7 @@ export class FakeAudioContext {
     this.renderBlocks(seconds, () => this.deliverEvents());
   }
 
-  /** Renders `seconds` of audio while JS is blocked, then delivers the events that piled up. */
+  /** Renders `seconds` of audio while JS is blocked, then delivers the events that accumulated. */
   renderDuringStall(seconds: number) {
     this.renderBlocks(seconds, () => {});
     this.deliverEvents();

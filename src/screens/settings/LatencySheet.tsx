@@ -26,7 +26,7 @@ export function LatencySheet(): ReactElement {
   const { isPlaying, togglePlayback } = usePlaybackToggle(mode);
   const isForeground = useIsForeground();
 
-  // The calibration click has no lock-screen player, so it stops when the sheet is out of sight.
+  // The calibration click has no lock-screen player, so it stops when the sheet is not visible.
   useEffect(() => {
     if (isForeground) return () => stopMode('calibration');
   }, [isForeground, stopMode]);

@@ -147,7 +147,7 @@ describe('the count-in', () => {
     expect(getButton('Arrêter le décompte')).toHaveTextContent('Décompte120 BPM · 4/43');
   });
 
-  it('gives way to bar 1', async () => {
+  it('is replaced by bar 1', async () => {
     const { playFor } = await startSimple({ prefs: { countInBars: 1 } });
 
     await playFor(2.1);

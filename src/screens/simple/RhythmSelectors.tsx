@@ -51,7 +51,7 @@ export function RhythmSelectors(): ReactElement {
       >
         <AccentPattern
           pattern={getAccentPattern(accentId, signatureId)}
-          maxWidth={isCompact ? 80 : 92}
+          maxWidth={isCompact ? 74 : 88}
         />
       </SelectorCard>
     </View>

@@ -22,7 +22,7 @@ import { useExerciseState } from './useExerciseState';
 const LAYOUTS = {
   compact: { chartHeight: 36, indicatorHeight: 30 },
   regular: { chartHeight: 58, indicatorHeight: 38 },
-  wide: { chartHeight: 220, indicatorHeight: 64 },
+  wide: { chartHeight: 120, indicatorHeight: 56 },
 };
 
 function FinishedBanner({ minHeight }: { minHeight: number }): ReactElement {
@@ -53,7 +53,12 @@ export function LivePanel(): ReactElement {
 
   return (
     <View style={[styles.panel, isWide && styles.widePanel, { backgroundColor: colors.surface }]}>
-      <PanelHeader bpm={rhythm.bpm} text={text} width={chartSize.width} />
+      <PanelHeader
+        bpm={rhythm.bpm}
+        text={text}
+        width={chartSize.width}
+        isStacked={sizeClass === 'wide'}
+      />
       <View>
         <View aria-hidden onLayout={handleChartLayout} style={{ height: chartHeight }}>
           <ExerciseChart state={state} size={chartSize} />

@@ -14,9 +14,12 @@ import { useColors } from '@/src/theme/useColors';
 
 import type { PanelText } from './panelText';
 
-function getFontSizes(width: number): { readout: number; headline: number; phase: number } {
-  if (width >= 520) return { readout: 104, headline: 24, phase: 18 };
-  if (width >= 310) return { readout: 60, headline: 17, phase: 15 };
+/** On a tablet the panel is tall, so the status is centred under a much larger tempo. */
+const STACKED_FONT_SIZES = { readout: 136, headline: 24, phase: 18 };
+
+function getInlineFontSizes(width: number): typeof STACKED_FONT_SIZES {
+  if (width >= 320) return { readout: 60, headline: 17, phase: 15 };
+  if (width >= 290) return { readout: 54, headline: 16, phase: 14 };
   return { readout: 44, headline: 15, phase: 13 };
 }
 
@@ -59,26 +62,27 @@ function PhaseLine({ text, fontSize }: { text: PanelText; fontSize: number }): R
   );
 }
 
-type Props = { bpm: number; text: PanelText; width: number };
+type Props = { bpm: number; text: PanelText; width: number; isStacked: boolean };
 
-export function PanelHeader({ bpm, text, width }: Props): ReactElement {
+export function PanelHeader({ bpm, text, width, isStacked }: Props): ReactElement {
   const { t } = useTranslation();
-  const fontSizes = getFontSizes(width);
+  const fontSizes = isStacked ? STACKED_FONT_SIZES : getInlineFontSizes(width);
   return (
-    <View style={styles.header}>
+    <View style={isStacked ? styles.stack : styles.header}>
       <View accessible testID="training-tempo" style={styles.tempo}>
         <Readout value={bpm} size={fontSizes.readout} />
         <AppText size={fontSizes.phase} color="textSecondary" maxFontSizeMultiplier={1}>
           {t('common.bpm')}
         </AppText>
       </View>
-      <View accessible style={styles.status}>
+      <View accessible style={isStacked ? styles.stack : styles.status}>
         <AppText
           variant="headline"
           size={fontSizes.headline}
           isTabular
           isScaleLimited
-          style={styles.headline}
+          numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {text.headline}
         </AppText>
@@ -90,9 +94,9 @@ export function PanelHeader({ bpm, text, width }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  stack: { alignItems: 'center', gap: spacing.xs },
   tempo: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
   status: { flex: 1, alignItems: 'flex-end', gap: 2 },
-  headline: { textAlign: 'right' },
   phase: { paddingVertical: 3, textAlign: 'right' },
   badge: {
     flexDirection: 'row',

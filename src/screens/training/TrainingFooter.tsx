@@ -6,7 +6,7 @@ import { Button } from '@/src/components/Button';
 import { Glyph } from '@/src/components/Glyph';
 import { Icon } from '@/src/components/Icon';
 import { usePlayer, useRecords } from '@/src/state/hooks';
-import { GUTTER } from '@/src/theme/tokens';
+import { GUTTER, spacing } from '@/src/theme/tokens';
 import { useScreenSize } from '@/src/theme/useScreenSize';
 import { isPlayable } from '@/src/training/trainingSettings';
 
@@ -51,5 +51,5 @@ export function TrainingFooter({ onStart }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: 2, paddingHorizontal: GUTTER },
+  footer: { gap: spacing.xs, paddingHorizontal: GUTTER },
 });

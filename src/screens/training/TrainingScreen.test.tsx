@@ -173,7 +173,7 @@ describe('"Exercice terminé"', () => {
     expect(screen.queryByText('Exercice terminé')).toBeNull();
   });
 
-  it('gives way to the new plan when a field changes', async () => {
+  it('is replaced by the new plan when a field changes', async () => {
     const { playFor } = await startExercise(SHORT_RAMP);
     await playFor(17);
 
