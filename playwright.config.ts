@@ -6,6 +6,8 @@ const BASE_URL = 'http://127.0.0.1:4173';
 
 export default defineConfig({
   fullyParallel: true,
+  // Headless Chromium occasionally crashes while loading a page.
+  retries: process.env.CI ? 2 : 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -91,16 +91,29 @@ test('dragging songs by their handles reorders the setlist', async ({ page }) =>
   await openTab(page, 'Setlist');
   await pressButton(page, 'Organiser');
 
-  async function dragSong(fromSlotNumber, toSlotNumber) {
-    await page.getByTestId(`drag-handle-${fromSlotNumber}`).hover();
-    const { centerX, centerY } = await getBounds(page.getByTestId(`drag-handle-${toSlotNumber}`));
-    await page.mouse.down();
-    await page.waitForTimeout(400);
-    await page.mouse.move(centerX, centerY, { steps: 20 });
-    await page.waitForTimeout(400);
-    await page.mouse.up();
-    await page.waitForTimeout(600);
+  /** The list ignores a touch until it has measured its rows and finished the previous drop. */
+  async function startDrag(slotNumber) {
+    const row = page.getByRole('group', { name: `Emplacement ${slotNumber},` });
+    await expect(async () => {
+      await page.mouse.up();
+      await page.getByTestId(`drag-handle-${slotNumber}`).hover();
+      const { width } = await getBounds(row);
+      await page.mouse.down();
+      await expect
+        .poll(async () => (await getBounds(row)).width, { timeout: 1000 })
+        .toBeCloseTo(width * 1.02, 0);
+    }).toPass();
   }
+
+  async function dragSong(fromSlotNumber, toSlotNumber) {
+    const targetHandle = page.getByTestId(`drag-handle-${toSlotNumber}`);
+    await startDrag(fromSlotNumber);
+    const { centerX, centerY } = await getBounds(targetHandle);
+    await page.mouse.move(centerX, centerY, { steps: 20 });
+    await expect.poll(async () => (await getBounds(targetHandle)).centerY).not.toBe(centerY);
+    await page.mouse.up();
+  }
+
   await dragSong(1, 3);
   await dragSong(4, 1);
   await pressButton(page, 'Terminé');
