@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 const DIRECTIONS = {
@@ -13,18 +13,17 @@ type Props = {
   edge: keyof typeof DIRECTIONS;
   thickness: number;
   color: string;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** A strip along `edge` of its parent, in `color` at that edge and transparent at the other. */
-export function EdgeGradient({ edge, thickness, color, style }: Props): ReactElement {
+export function EdgeGradient({ edge, thickness, color }: Props): ReactElement {
   const gradientId = useId();
   const size: ViewStyle =
     edge === 'top' || edge === 'bottom'
       ? { left: 0, right: 0, height: thickness }
       : { top: 0, bottom: 0, width: thickness };
   return (
-    <View aria-hidden style={[styles.strip, size, { [edge]: 0 }, style]}>
+    <View aria-hidden style={[styles.strip, size, { [edge]: 0 }]}>
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} {...DIRECTIONS[edge]}>

@@ -3,7 +3,7 @@ import type { ViewProps } from 'react-native';
 import { i18n } from '@/src/i18n/i18n';
 import type { NumberRange } from '@/src/rhythm/numberRange';
 
-export type AccessibilityAction = { name: string; label?: string; perform: () => void };
+export type AccessibilityAction = { name: string; label: string; perform: () => void };
 
 type Adjustable = {
   label: string;

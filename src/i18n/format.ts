@@ -88,6 +88,10 @@ export function formatSongTitle(song: Song): string {
   return joinWithDots(song.index, song.name);
 }
 
+export function formatUpNext(nextSong: Song | null): string {
+  return nextSong ? t('stage.upNext', { name: nextSong.name }) : t('stage.lastSong');
+}
+
 /** Returns the accessible name of a slot, such as "Emplacement 3, Ballade, 95 BPM, 6/8, …". */
 export function formatSlotLabel(slot: SetlistSlot, isLoaded: boolean): string {
   const parts: string[] = [t('setlist.slot', { number: slot.index })];

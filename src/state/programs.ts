@@ -2,8 +2,8 @@ import { createSimpleSource, type BarSource } from '@/src/audio/barSource';
 import type { Program } from '@/src/audio/program';
 import type { Rhythm } from '@/src/rhythm/rhythm';
 import type { Prefs, Records } from '@/src/storage/records';
-import { isRamp } from '@/src/training/trainingSettings';
 
+import { selectTimerMinutes } from './selectors';
 import type { PlayerMode } from './stores';
 
 /** A beat lasts more than twice the largest latency, so a dot cannot match the wrong click. */
@@ -28,14 +28,13 @@ function createBaseProgram(source: BarSource, prefs: Prefs): Program {
 }
 
 export function createProgram(mode: PlayerMode, source: BarSource, records: Records): Program {
-  const { prefs, training } = records;
+  const { prefs } = records;
   if (mode === 'calibration') return createBaseProgram(source, prefs);
 
-  const hasOwnEnd = mode === 'training' && isRamp(training.exercise);
   return {
     ...createBaseProgram(source, prefs),
     countInBars: prefs.countInBars,
-    timerSeconds: hasOwnEnd ? 0 : prefs.timerMinutes * 60,
+    timerSeconds: selectTimerMinutes(records, mode) * 60,
   };
 }
 

@@ -8,7 +8,7 @@ import { GlassSurface } from '@/src/components/GlassSurface';
 import { Glyph } from '@/src/components/Glyph';
 import { Icon } from '@/src/components/Icon';
 import { Touchable } from '@/src/components/Touchable';
-import { formatSongTitle } from '@/src/i18n/format';
+import { formatSongTitle, formatUpNext } from '@/src/i18n/format';
 import { MIN_TARGET_SIZE, spacing } from '@/src/theme/tokens';
 import { useScreenSize } from '@/src/theme/useScreenSize';
 
@@ -23,7 +23,7 @@ export function SlotNavigator(): ReactElement | null {
 
   const { song, nextSong, isModified, getSkipButtonProps } = loaded;
   const height = isCompact ? MIN_TARGET_SIZE : 52;
-  const upNext = nextSong ? t('stage.upNext', { name: nextSong.name }) : t('stage.lastSong');
+  const upNext = formatUpNext(nextSong);
   const labelParts = [t('stage.title'), song.name, isModified && t('stage.modified'), upNext];
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/AppText';
-import { formatBpm, joinWithDots } from '@/src/i18n/format';
+import { formatBpm, formatUpNext, joinWithDots } from '@/src/i18n/format';
 import type { Song } from '@/src/setlist/setlist';
 import { getNameLength } from '@/src/setlist/songName';
 import { spacing } from '@/src/theme/tokens';
@@ -62,11 +62,10 @@ export function StatusLine({
 }
 
 export function NextSongLine({ song, scale }: ScaleProps & { song: Song | null }): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.nextSong}>
       <StageCaption scale={scale} color={song ? 'text' : 'textSecondary'} style={styles.nextName}>
-        {song ? t('stage.upNext', { name: song.name }) : t('stage.lastSong')}
+        {formatUpNext(song)}
       </StageCaption>
       {song && (
         <StageCaption scale={scale} style={styles.nextTempo}>

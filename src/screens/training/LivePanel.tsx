@@ -7,6 +7,7 @@ import { Icon } from '@/src/components/Icon';
 import { useAnnouncement } from '@/src/components/useAnnouncement';
 import { useMeasuredSize } from '@/src/components/useMeasuredSize';
 import { useRecords } from '@/src/state/hooks';
+import { selectTimerMinutes } from '@/src/state/selectors';
 import { getTint } from '@/src/theme/colors';
 import { radius, spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
@@ -44,7 +45,7 @@ export function LivePanel(): ReactElement {
   const colors = useColors();
   const { isWide, sizeClass } = useScreenSize();
   const [chartSize, handleChartLayout] = useMeasuredSize();
-  const timerMinutes = useRecords(({ prefs }) => prefs.timerMinutes);
+  const timerMinutes = useRecords((records) => selectTimerMinutes(records, 'training'));
   const state = useExerciseState();
   const text = getPanelText(state, timerMinutes);
   const rhythm =

@@ -20,7 +20,7 @@ import {
   getRunSteps,
   type RampBar,
 } from '@/src/training/ramp';
-import { isRamp, type TrainingSettings } from '@/src/training/trainingSettings';
+import type { TrainingSettings } from '@/src/training/trainingSettings';
 
 import type { ExerciseState } from './useExerciseState';
 
@@ -128,7 +128,7 @@ export function getPanelText(state: ExerciseState, timerMinutes: number): PanelT
   switch (state.status) {
     case 'ready': {
       const text = getExerciseText(settings, null);
-      if (timerMinutes === 0 || isRamp(settings.exercise)) return text;
+      if (timerMinutes === 0) return text;
       return {
         ...text,
         phase: t('training.timer', { duration: formatTimerMinutes(timerMinutes) }),
