@@ -11,7 +11,7 @@ const ACCENTED_DIAMETER = 0.68;
 const NORMAL_DIAMETER = 0.42;
 const MAX_GAP_WIDTH = 0.6;
 
-/** Steep at first, so that two dots never look lit at once, even at 380 BPM. */
+/** Steep at first, so that the previous dot dims quickly at fast tempos. */
 const DECAY_CONTROL_POINTS = [0, 0.8, 0.2, 1] as const;
 
 type DotProps = { diameter: number; isLit: boolean; isHollow: boolean; color: ColorToken };

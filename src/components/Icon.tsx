@@ -31,7 +31,7 @@ const SYMBOLS = {
   warning: ['exclamationmark.triangle', 'warning'],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
-/** An SF Symbol fills its frame, where a Material Symbol has this much ink inside its padding. */
+/** An SF Symbol fills its frame, whereas a Material Symbol fills only this fraction of it. */
 const SF_SYMBOL_SCALE = 0.82;
 
 export type IconName = keyof typeof SYMBOLS;

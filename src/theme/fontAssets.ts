@@ -1,6 +1,6 @@
 import { fontFamilies } from './tokens';
 
-/** Inter 3: from version 4, the tabular "1" has a foot serif that spoils the large readouts. */
+/** Inter 3: from version 4, the tabular "1" has a foot serif that does not suit the readouts. */
 export const FONT_ASSETS: Record<string, number> = {
   [fontFamilies.light]: require('@/assets/fonts/Inter-Light.ttf'),
   [fontFamilies.regular]: require('@/assets/fonts/Inter-Regular.ttf'),

@@ -11,7 +11,7 @@ import { Touchable } from '../Touchable';
 import { TouchBlocker } from '../TouchBlocker';
 import { useOverlay } from './useOverlay';
 
-/** Room for the native drag handle and a strip of backdrop. */
+/** Height reserved for the native drag handle and a strip of backdrop. */
 const TOP_CLEARANCE = 64;
 
 type Props = { title: string; subtitle?: string; children: ReactNode };

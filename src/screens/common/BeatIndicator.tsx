@@ -21,7 +21,7 @@ function getBarColor(bar: PlayedBar | null): ColorToken {
   return isShiftedBar(bar) ? 'shiftedBar' : 'primary';
 }
 
-/** The dots of the bar being heard. It is the only component that renders on each beat. */
+/** The dots of the bar being heard. Nothing else on a screen renders on each beat. */
 export function BeatIndicator({ mode, idleRhythm, height }: Props): ReactElement {
   const bar = usePlayer((player) => selectPosition(player, mode)?.bar ?? null);
   const beatIndex = usePlayer((player) => selectPosition(player, mode)?.beatIndex ?? null);

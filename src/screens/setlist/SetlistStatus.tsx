@@ -10,7 +10,7 @@ import type { SetlistMode } from '@/src/state/stores';
 import { GUTTER, radius, spacing } from '@/src/theme/tokens';
 import { useColors } from '@/src/theme/useColors';
 
-/** The banner does not scroll, so its text is capped to leave room for the list. */
+/** The banner does not scroll, so its text scale is limited to keep the list visible. */
 const BANNER_FONT_SCALE = 1.4;
 
 function ModeBanner({ title, detail }: { title: string; detail: string }): ReactElement {
